@@ -27,3 +27,10 @@ export function rankItems<Item extends object>(
 export function hasSameMembers(first: readonly string[], second: readonly string[]): boolean {
   return first.length === second.length && first.every((member) => second.includes(member));
 }
+
+/** The number of times that each of `keys` occurs. */
+export function countOccurrences<Key>(keys: readonly Key[]): ReadonlyMap<Key, number> {
+  const counts = new Map<Key, number>();
+  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
+  return counts;
+}

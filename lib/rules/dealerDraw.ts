@@ -24,7 +24,8 @@ export function getRandomIndex(bound: number, getUint32: () => number): number {
   return sample % bound;
 }
 
-function takeRandomCard(deck: CardValue[], getUint32: () => number): CardValue {
+/** Removes a uniformly chosen card from `deck` and returns it. */
+export function takeRandomCard(deck: CardValue[], getUint32: () => number): CardValue {
   const [value] = deck.splice(getRandomIndex(deck.length, getUint32), 1);
   if (value === undefined) throw new Error('deck must not be empty');
   return value;

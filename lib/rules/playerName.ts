@@ -18,3 +18,15 @@ export function findNameError(text: string, takenNames: readonly string[]): Name
   if (codePointCount > MAX_NAME_LENGTH) return 'name_too_long';
   return takenNames.map(getNameKey).includes(getNameKey(text)) ? 'name_duplicate' : null;
 }
+
+/** Returns `name`, or the first of "name 2", "name 3", … that is not in `takenNames`. */
+export function createUniqueName(name: string, takenNames: readonly string[]): string {
+  const takenKeys = new Set(takenNames.map(getNameKey));
+  let candidate = name;
+  for (let counter = 2; takenKeys.has(getNameKey(candidate)); counter += 1) {
+    const suffix = ` ${counter}`;
+    const prefix = Array.from(name).slice(0, MAX_NAME_LENGTH - suffix.length);
+    candidate = normalizeName(prefix.join('') + suffix);
+  }
+  return candidate;
+}

@@ -1,5 +1,7 @@
 // The list of saved players.
+import { countOccurrences } from './collections';
 import { getNameKey, normalizeName } from './playerName';
+import { getPlayerIds } from './seats';
 import type { Game, Player } from './types';
 
 export const COLOR_INDEXES: readonly number[] = [0, 1, 2, 3, 4, 5];
@@ -53,13 +55,7 @@ export function rebuildMissingPlayers(
 
 /** The number of `games` by player id. A player with no seat in any is absent. */
 export function countGamesPlayed(games: readonly Game[]): ReadonlyMap<string, number> {
-  const countByPlayerId = new Map<string, number>();
-  for (const game of games) {
-    for (const { playerId } of game.seats) {
-      countByPlayerId.set(playerId, (countByPlayerId.get(playerId) ?? 0) + 1);
-    }
-  }
-  return countByPlayerId;
+  return countOccurrences(games.flatMap((game) => getPlayerIds(game.seats)));
 }
 
 export function sortByGamesPlayed(

@@ -1,5 +1,5 @@
 // Ranks and margins. They cover completed holes only, so the order of entry never decides a lead.
-import { rankItems } from './collections';
+import { countOccurrences, rankItems } from './collections';
 import { countCompletedHoles, getHoleWinnerId } from './holes';
 import { getSeatTotal, isActiveSeat } from './seats';
 import { HOLE_NUMBERS, type Game, type Seat } from './types';
@@ -58,10 +58,6 @@ export function getLead(game: Game): Lead | null {
 
 /** The number of holes won by player id. A player who won none is absent. */
 export function countHolesWon(game: Game): ReadonlyMap<string, number> {
-  const countByPlayerId = new Map<string, number>();
-  for (const holeNumber of HOLE_NUMBERS) {
-    const winnerId = getHoleWinnerId(game, holeNumber);
-    if (winnerId !== null) countByPlayerId.set(winnerId, (countByPlayerId.get(winnerId) ?? 0) + 1);
-  }
-  return countByPlayerId;
+  const winnerIds = HOLE_NUMBERS.map((holeNumber) => getHoleWinnerId(game, holeNumber));
+  return countOccurrences(winnerIds.filter((winnerId) => winnerId !== null));
 }
