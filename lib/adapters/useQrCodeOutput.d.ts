@@ -1,0 +1,4 @@
+// The type of useQrCodeOutput.ios.ts and useQrCodeOutput.android.ts; Metro resolves one of them.
+import type { CameraOutput } from 'react-native-vision-camera';
+
+export function useQrCodeOutput(onCode: (text: string) => void): CameraOutput;
