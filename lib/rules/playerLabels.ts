@@ -1,4 +1,5 @@
 // How the players of one group are told apart: name, initials and colour.
+import { countOccurrences } from './collections';
 import { COLOR_INDEXES, findPlayerById } from './players';
 import type { Game, Player } from './types';
 
@@ -21,21 +22,37 @@ function splitGraphemes(text: string): string[] {
   return text.match(GRAPHEME_PATTERN) ?? [];
 }
 
-/** In order of preference: one letter, two leading letters, then the first and last letter. */
-function getInitialsCandidates(name: string): string[] {
-  const [firstWord = [], ...otherWords] = name.split(' ').map(splitGraphemes);
-  const lastWord = otherWords.at(-1);
-  const firstLetter = firstWord[0]?.toUpperCase() ?? '';
-  const secondLetter = lastWord?.[0]?.toUpperCase() ?? firstWord[1] ?? '';
-  const lastLetter = (lastWord ?? firstWord.slice(1)).at(-1) ?? '';
-  return [firstLetter, firstLetter + secondLetter, firstLetter + lastLetter];
+interface InitialsCandidates {
+  readonly firstLetter: string;
+  /** The first letters of the first and last word, or the first two letters of a single word. */
+  readonly preferred: string;
+  /** The first letter with each other letter, from the last one backwards. */
+  readonly alternatives: readonly string[];
 }
 
+function getInitialsCandidates(name: string): InitialsCandidates {
+  const words = name.split(' ').map(splitGraphemes);
+  const [leadingLetter = '', ...otherLetters] = words.flat();
+  const firstLetter = leadingLetter.toUpperCase();
+  const secondLetter = words.slice(1).at(-1)?.[0]?.toUpperCase() ?? otherLetters[0] ?? '';
+  const alternatives = otherLetters.map((letter) => firstLetter + letter).reverse();
+  return { firstLetter, preferred: firstLetter + secondLetter, alternatives };
+}
+
+/** One letter where it is unique, otherwise two. Of equal pairs, the later takes an unused one. */
 function assignInitials(names: readonly string[]): string[] {
-  const candidateLists = names.map(getInitialsCandidates);
-  const isUnique = (initials: string, index: number) =>
-    candidateLists.filter((candidates) => candidates[index] === initials).length === 1;
-  return candidateLists.map((candidates) => candidates.find(isUnique) ?? candidates[1] ?? '');
+  const candidates = names.map(getInitialsCandidates);
+  const firstLetterCounts = countOccurrences(candidates.map(({ firstLetter }) => firstLetter));
+  const preferredInitials = candidates.map(({ preferred }) => preferred);
+  const usedInitials = new Set(preferredInitials);
+  return candidates.map(({ firstLetter, preferred, alternatives }, index) => {
+    if (firstLetterCounts.get(firstLetter) === 1) return firstLetter;
+    if (preferredInitials.indexOf(preferred) === index) return preferred;
+    const initials =
+      alternatives.find((alternative) => !usedInitials.has(alternative)) ?? preferred;
+    usedInitials.add(initials);
+    return initials;
+  });
 }
 
 /** A repeated colour is replaced by one that nobody has, while there is one. */
