@@ -19,6 +19,11 @@ export function findNameError(text: string, takenNames: readonly string[]): Name
   return takenNames.map(getNameKey).includes(getNameKey(text)) ? 'name_duplicate' : null;
 }
 
+export function assertValidName(name: string, takenNames: readonly string[]): void {
+  const error = findNameError(name, takenNames);
+  if (error) throw new Error(`name "${name}" is invalid: ${error}`);
+}
+
 /** Returns `name`, or the first of "name 2", "name 3", … that is not in `takenNames`. */
 export function createUniqueName(name: string, takenNames: readonly string[]): string {
   const takenKeys = new Set(takenNames.map(getNameKey));

@@ -1,5 +1,6 @@
 // Changes that update the state and write through to storage.
 import { sortNewestFirst } from '@/lib/rules/game';
+import { assertValidName } from '@/lib/rules/playerName';
 import { upsertPlayers } from '@/lib/rules/players';
 import type { Game, Player } from '@/lib/rules/types';
 import type { Settings, SingletonKey, SingletonRecords } from '@/lib/storage/records';
@@ -26,6 +27,8 @@ export function savePlayers(context: ActionContext, changedPlayers: readonly Pla
 
 /** Stores the new players among `players` and restores the archived ones. */
 export function saveSeatedPlayers(context: ActionContext, players: readonly Player[]): void {
+  // An invalid name would make the players record and the game unreadable at the next start-up.
+  for (const { name } of players) assertValidName(name, []);
   savePlayers(
     context,
     players.map((player) => ({ ...player, archived: false })),

@@ -1,4 +1,4 @@
-import { normalizeName } from '@/lib/rules/playerName';
+import { assertValidName, normalizeName } from '@/lib/rules/playerName';
 import {
   countGamesPlayed,
   createPlayer,
@@ -24,6 +24,9 @@ export function createPlayerActions(context: ActionContext) {
   }
 
   function renamePlayer(player: Player, name: string): void {
+    const otherPlayers = store.getState().players.filter(({ id }) => id !== player.id);
+    const takenNames = otherPlayers.map((otherPlayer) => otherPlayer.name);
+    assertValidName(name, takenNames);
     savePlayers(context, [{ ...player, name: normalizeName(name) }]);
   }
 
