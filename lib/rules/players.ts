@@ -1,6 +1,6 @@
 // The list of saved players.
 import { countOccurrences } from './collections';
-import { getNameKey, normalizeName } from './playerName';
+import { createUniqueName, getNameKey, normalizeName } from './playerName';
 import { getPlayerIds } from './seats';
 import type { Game, Player } from './types';
 
@@ -51,6 +51,19 @@ export function rebuildMissingPlayers(
     }
   }
   return rebuiltPlayers;
+}
+
+/** Numbers each name in `newPlayers` that an existing or earlier player has: "Ann 2". */
+export function assignUniqueNames(
+  newPlayers: readonly Player[],
+  existingPlayers: readonly Player[],
+): Player[] {
+  const takenNames = existingPlayers.map((player) => player.name);
+  return newPlayers.map((player) => {
+    const name = createUniqueName(player.name, takenNames);
+    takenNames.push(name);
+    return { ...player, name };
+  });
 }
 
 /** The number of `games` by player id. A player with no seat in any is absent. */

@@ -1,6 +1,6 @@
 // Start-up, the history load that follows it, and moves between foreground and background.
 import { sortNewestFirst } from '@/lib/rules/game';
-import { rebuildMissingPlayers } from '@/lib/rules/players';
+import { assignUniqueNames, rebuildMissingPlayers } from '@/lib/rules/players';
 import { checkpointClock, resumeClock } from '@/lib/rules/playTime';
 import type { Game } from '@/lib/rules/types';
 import { getGameKey } from '@/lib/storage/records';
@@ -8,6 +8,17 @@ import { getGameKey } from '@/lib/storage/records';
 import { processInBatches } from './batches';
 import { saveGame, savePlayers, saveRecord } from './persistence';
 import type { ActionContext } from './state';
+
+/** Wraps `runTask` so that a call made while it runs shares the pending promise. */
+function deduplicateCalls(runTask: () => Promise<void>): () => Promise<void> {
+  let pendingTask: Promise<void> | null = null;
+  return () => {
+    pendingTask ??= runTask().finally(() => {
+      pendingTask = null;
+    });
+    return pendingTask;
+  };
+}
 
 export function createLifecycleActions(context: ActionContext) {
   const { store, repository, services } = context;
@@ -21,7 +32,8 @@ export function createLifecycleActions(context: ActionContext) {
   function addLoadedGames(games: readonly Game[]): void {
     if (games.length === 0) return;
     const { players, endedGames, activeGame, activeGameKey } = store.getState();
-    savePlayers(context, rebuildMissingPlayers(players, games));
+    // After a rename, the seats of two players can store the same name.
+    savePlayers(context, assignUniqueNames(rebuildMissingPlayers(players, games), players));
     const loadedEndedGames = games.filter((game) => game.endedAt !== null);
     store.setState({ endedGames: sortNewestFirst([...endedGames, ...loadedEndedGames]) });
 
@@ -45,7 +57,7 @@ export function createLifecycleActions(context: ActionContext) {
   }
 
   /** Shows the newest batch at once, and the other games together when all have been read. */
-  async function loadHistory(): Promise<void> {
+  const loadHistory = deduplicateCalls(async () => {
     if (store.getState().historyStatus === 'ready') return;
     store.setState({ historyStatus: 'loading' });
     const olderGames: Game[] = [];
@@ -63,10 +75,11 @@ export function createLifecycleActions(context: ActionContext) {
     }
     reportUnreadableRecords();
     store.setState({ historyStatus: 'ready' });
-  }
+  });
 
   /** Reads what the first screen needs. Its cost does not depend on the size of the history. */
-  async function loadStartupRecords(): Promise<void> {
+  const loadStartupRecords = deduplicateCalls(async () => {
+    if (store.getState().startupStatus === 'ready') return;
     try {
       const [players, settings, purchase, liveActivity, activeGameKey, reportedKeys] =
         await Promise.all([
@@ -87,7 +100,7 @@ export function createLifecycleActions(context: ActionContext) {
     // Lost players are rebuilt from every game before the user can type their names again.
     if (repository.getUnreadableKeys().includes('players')) await loadHistory();
     store.setState({ startupStatus: 'ready' });
-  }
+  });
 
   function setForeground(isForeground: boolean): void {
     const { activeGame, isForeground: wasForeground } = store.getState();
