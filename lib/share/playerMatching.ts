@@ -1,6 +1,10 @@
 // Maps the players of incoming games, from a link or a backup, to the players on this phone.
-import { createUniqueName } from '@/lib/rules/playerName';
-import { findPlayerById, findPlayerByName } from '@/lib/rules/players';
+import {
+  assignUniqueNames,
+  countGamesPlayed,
+  findPlayerById,
+  findPlayerByName,
+} from '@/lib/rules/players';
 import type { Game, Player } from '@/lib/rules/types';
 
 /** Games together with the players that their seats name. */
@@ -65,16 +69,19 @@ export function applyPlayerMatches(
   createId: () => string,
 ): GameCollection {
   const localIds = new Map(matches);
+  const gameCounts = countGamesPlayed(incoming.games);
   const newPlayers: Player[] = [];
   for (const player of incoming.players) {
     if (localIds.has(player.id)) continue;
-    const id = findPlayerById(localPlayers, player.id) ? createId() : player.id;
-    const takenNames = [...localPlayers, ...newPlayers].map(({ name }) => name);
-    newPlayers.push({ ...player, id, name: createUniqueName(player.name, takenNames) });
+    const isIdTaken = findPlayerById(localPlayers, player.id) !== undefined;
+    // A second record of a saved player is needed only to hold seats.
+    if (isIdTaken && !gameCounts.has(player.id)) continue;
+    const id = isIdTaken ? createId() : player.id;
+    newPlayers.push({ ...player, id });
     localIds.set(player.id, id);
   }
   return {
-    players: newPlayers,
+    players: assignUniqueNames(newPlayers, localPlayers),
     games: incoming.games.map((game) => replacePlayerIds(game, localIds)),
   };
 }

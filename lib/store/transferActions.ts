@@ -11,7 +11,6 @@ import {
   serializeBackup,
   type BackupError,
 } from '@/lib/share/backup';
-import { filterNewGames } from '@/lib/share/duplicates';
 import {
   applyPlayerMatches,
   type GameCollection,
@@ -35,16 +34,16 @@ type ProgressListener = (fraction: number) => void;
 
 export function createTransferActions(context: ActionContext) {
   const { store, repository, services } = context;
+  let lastImport: Promise<unknown> = Promise.resolve();
 
-  /** Adds the games that are not yet on this phone. It never changes or removes a record. */
-  async function importGames(
+  async function addNewGames(
     incoming: GameCollection,
     matches: PlayerMatches,
     onProgress?: ProgressListener,
   ): Promise<void> {
     const state = store.getState();
     const { players, games } = applyPlayerMatches(
-      { ...incoming, games: filterNewGames(incoming.games, getAllGames(state)) },
+      selectBackupAdditions(incoming, getAllGames(state)),
       matches,
       state.players,
       services.random.createId,
@@ -55,10 +54,19 @@ export function createTransferActions(context: ActionContext) {
       await repository.flushWrites();
       onProgress?.((startIndex + batch.length) / games.length);
     });
-    // A second import of the same backup may have finished in the meantime.
     store.setState(({ endedGames }) => ({
-      endedGames: sortNewestFirst([...endedGames, ...filterNewGames(games, endedGames)]),
+      endedGames: sortNewestFirst([...endedGames, ...games]),
     }));
+  }
+
+  /**
+   * Adds the games that are not yet on this phone, and never changes or removes one. Imports run
+   * one at a time, so each duplicate check covers the games of the import before it.
+   */
+  function importGames(...parameters: Parameters<typeof addNewGames>): Promise<void> {
+    const currentImport = lastImport.then(() => addNewGames(...parameters));
+    lastImport = Promise.allSettled([currentImport]);
+    return currentImport;
   }
 
   async function readBackup(
