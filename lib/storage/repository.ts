@@ -22,10 +22,24 @@ export function createRepository(
 ) {
   const { enqueueWrite, flushWrites } = createWriteQueue(storage, onFlushEnd);
   const unreadableKeys = new Set<string>();
-  /** Unreadable singleton records that must be copied before their key is written again. */
-  const uncopiedTextByKey = new Map<SingletonKey, string>();
+  /** Unreadable records that must be copied before their key is written again. */
+  const uncopiedTextByKey = new Map<string, string>();
   /** The games that this process has read or written. Memory has their newest value. */
   const visitedGameKeys = new Set<string>();
+
+  function markUnreadable(key: string, text: string): void {
+    unreadableKeys.add(key);
+    uncopiedTextByKey.set(key, text);
+  }
+
+  function writeText(key: string, text: string): void {
+    const unreadableText = uncopiedTextByKey.get(key);
+    if (unreadableText !== undefined) {
+      enqueueWrite(`unreadable:${key}:${clock.getTime()}`, unreadableText);
+      uncopiedTextByKey.delete(key);
+    }
+    enqueueWrite(key, text);
+  }
 
   /** Resolves to the default when the record is missing or unreadable. */
   async function readRecord<Key extends SingletonKey>(key: Key): Promise<SingletonRecords[Key]> {
@@ -33,18 +47,12 @@ export function createRepository(
     if (text === null) return DEFAULT_RECORDS[key];
     const record = parseSingletonRecord(key, text);
     if (record) return record.data;
-    unreadableKeys.add(key);
-    uncopiedTextByKey.set(key, text);
+    markUnreadable(key, text);
     return DEFAULT_RECORDS[key];
   }
 
   function writeRecord<Key extends SingletonKey>(key: Key, data: SingletonRecords[Key]): void {
-    const unreadableText = uncopiedTextByKey.get(key);
-    if (unreadableText !== undefined) {
-      enqueueWrite(`unreadable:${key}:${clock.getTime()}`, unreadableText);
-      uncopiedTextByKey.delete(key);
-    }
-    enqueueWrite(key, serializeRecord(data));
+    writeText(key, serializeRecord(data));
   }
 
   /** Newest first. */
@@ -63,7 +71,7 @@ export function createRepository(
       visitedGameKeys.add(key);
       const game = parseGameRecord(key, text);
       if (game) games.push(game);
-      else unreadableKeys.add(key);
+      else markUnreadable(key, text);
     }
     return games;
   }
@@ -71,7 +79,7 @@ export function createRepository(
   function writeGame(game: Game): void {
     const key = getGameKey(game);
     visitedGameKeys.add(key);
-    enqueueWrite(key, serializeRecord(game));
+    writeText(key, serializeRecord(game));
   }
 
   return {
