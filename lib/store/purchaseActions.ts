@@ -19,6 +19,11 @@ export function createPurchaseActions(context: ActionContext) {
     request: PurchaseRequest,
     callStore: () => Promise<{ active: boolean; checkedAt?: string }>,
   ): Promise<void> {
+    // Only a purchase or restore supersedes a pending request, and only when that is a check.
+    const { purchaseRequest: pendingRequest } = store.getState();
+    const supersedesCheck = pendingRequest === 'check' && request !== 'check';
+    if (pendingRequest !== null && !supersedesCheck) return;
+
     // The answer to a superseded check must not undo the purchase that followed it.
     const requestId = ++latestRequestId;
     const isLatestRequest = () => requestId === latestRequestId;
@@ -47,13 +52,8 @@ export function createPurchaseActions(context: ActionContext) {
     }
   }
 
-  async function checkEntitlement(): Promise<void> {
-    if (store.getState().purchaseRequest !== null) return;
-    await sendRequest('check', services.purchase.getEntitlement);
-  }
-
   return {
-    checkEntitlement,
+    checkEntitlement: () => sendRequest('check', services.purchase.getEntitlement),
     purchaseUnlock: () => sendRequest('purchase', services.purchase.purchaseUnlock),
     restorePurchase: () => sendRequest('restore', services.purchase.restore),
   };
