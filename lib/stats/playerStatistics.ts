@@ -37,9 +37,10 @@ function computeMean(values: readonly number[]): number {
   return sumValues(values) / values.length;
 }
 
+/** Stays in integers until the division, so that equal deviations are equal floats and tie. */
 function computeStandardDeviation(values: readonly number[]): number {
-  const mean = computeMean(values);
-  return Math.sqrt(computeMean(values.map((value) => (value - mean) ** 2)));
+  const squareSum = sumValues(values.map((value) => value * value));
+  return Math.sqrt((values.length * squareSum - sumValues(values) ** 2) / values.length ** 2);
 }
 
 /** The best value of `field`. Of equal values, the one set first holds the record. */
