@@ -55,3 +55,9 @@ export function formatSeatNote({ joinedAtHole, leftAtHole }: Seat): string | nul
   ].filter((note) => note !== false);
   return notes.length > 0 ? notes.join(' · ') : null;
 }
+
+/** What one medallion shows: a single player's initials, or "&" for several players. */
+export function formatGroupInitials(playerIds: readonly string[], getLabel: LabelLookup): string {
+  const [playerId, otherPlayerId] = playerIds;
+  return playerId !== undefined && otherPlayerId === undefined ? getLabel(playerId).initials : '&';
+}

@@ -1,9 +1,14 @@
 import { createContext, use, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { createSeatLabelLookup, type LabelLookup } from '@/lib/rules/playerLabels';
+import {
+  createLabelLookup,
+  createSeatLabelLookup,
+  type LabelLookup,
+} from '@/lib/rules/playerLabels';
 import { countGamesPlayed, sortByGamesPlayed } from '@/lib/rules/players';
 import type { Game, Player } from '@/lib/rules/types';
+import { useServices } from '@/lib/services/ServicesContext';
 import type { Statistics } from '@/lib/stats/statistics';
 
 import type { AppStore } from './createAppStore';
@@ -30,6 +35,11 @@ export function useSeatLabels(game: Game): LabelLookup {
   return useMemo(() => createSeatLabelLookup(game, players), [game, players]);
 }
 
+export function usePlayerLabels(): LabelLookup {
+  const players = useAppState((state) => state.players);
+  return useMemo(() => createLabelLookup(players), [players]);
+}
+
 /** The saved players who are not archived, the most frequent first. */
 export function useRegularPlayers(): Player[] {
   const players = useAppState((state) => state.players);
@@ -44,4 +54,10 @@ export function useStatistics(): Statistics {
   const { selectStatistics } = useAppStore();
   const endedGames = useAppState((state) => state.endedGames);
   return useMemo(() => selectStatistics(endedGames), [selectStatistics, endedGames]);
+}
+
+/** The time, read again when the app returns to the foreground, so that "Today" stays true. */
+export function useCurrentTime(): number {
+  useAppState((state) => state.isForeground);
+  return useServices().clock.getTime();
 }
