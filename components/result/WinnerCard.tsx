@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { FigureRow } from '@/components/ui/FigureRow';
+import { DiamondDivider, Footnote } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import type { LabelLookup } from '@/lib/rules/playerLabels';
+import type { Game } from '@/lib/rules/types';
+import { useServices } from '@/lib/services/ServicesContext';
+import { useLayout } from '@/lib/theme/useLayout';
+
+import { GoldFrame } from './GoldFrame';
+import { Headline } from './Headline';
+import { describeLateWinners, describeResult, formatGameDetails } from './resultText';
+import { WinnerMedallions } from './WinnerMedallions';
+
+interface WinnerCardProps {
+  game: Game;
+  getLabel: LabelLookup;
+  isAnimated?: boolean;
+}
+
+export function WinnerCard({ game, getLabel, isAnimated = false }: WinnerCardProps) {
+  const { clock } = useServices();
+  const { isShort } = useLayout();
+  const { overline, headline, subtitle, figures } = describeResult(game, getLabel);
+  return (
+    <GoldFrame>
+      <Text variant="wideOverline" color="accentText" isCentered>
+        {overline}
+      </Text>
+      <WinnerMedallions
+        winners={game.winnerIds.map(getLabel)}
+        maxWidth={isShort ? 140 : 188}
+        isAnimated={isAnimated}
+      />
+      <View style={styles.names}>
+        <Headline text={headline} maxFontSize={56} />
+        <Text isCentered>{subtitle}</Text>
+        {describeLateWinners(game, getLabel).map((note) => (
+          <Text key={note} variant="captionStrong" color="accentText" isCentered>
+            {note}
+          </Text>
+        ))}
+      </View>
+      <View style={styles.details}>
+        <DiamondDivider />
+        {figures.length > 0 && <FigureRow figures={figures} />}
+        <Footnote>{formatGameDetails(game, clock.getTime())}</Footnote>
+      </View>
+    </GoldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  names: { gap: 2 },
+  details: { gap: 14, marginTop: 8 },
+});
