@@ -4,7 +4,11 @@ const prettierConfig = require('eslint-plugin-prettier/recommended');
 const globals = require('globals');
 const typescriptEslint = require('typescript-eslint');
 
-const SOURCE_FILES = ['index.ts', '{app,components,lib,modules,dev}/**/*.{ts,tsx}'];
+const SOURCE_FILES = [
+  'index.ts',
+  'registerApp.tsx',
+  '{app,components,lib,modules,dev}/**/*.{ts,tsx}',
+];
 const PURE_FILES = ['lib/{rules,stats,share}/**/*.ts'];
 
 /** A layer imports only from the layers after it. */
@@ -21,7 +25,10 @@ const LAYERS = [
 const importZones = [
   ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
   { target: LAYERS.flat(), from: ['./lib/adapters', './modules'] },
-  { target: ['./index.ts', './app', './components', './lib', './modules'], from: './dev' },
+  {
+    target: ['./index.ts', './registerApp.tsx', './app', './components', './lib', './modules'],
+    from: './dev',
+  },
 ];
 
 const MISSING_IN_HERMES = [

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { ResultScreen } from '@/components/result/ResultScreen';
+import { GameGate } from '@/components/shell/GameGate';
+
+export default function ResultRoute() {
+  const { isNew } = useLocalSearchParams<{ isNew?: string }>();
+  return <GameGate>{(game) => <ResultScreen game={game} isNew={isNew === 'true'} />}</GameGate>;
+}

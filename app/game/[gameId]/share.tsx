@@ -1,0 +1,6 @@
+import { ShareScreen } from '@/components/share/ShareScreen';
+import { GameGate } from '@/components/shell/GameGate';
+
+export default function ShareRoute() {
+  return <GameGate>{(game) => <ShareScreen game={game} />}</GameGate>;
+}

@@ -1,0 +1,5 @@
+import { createProductionServices } from '@/lib/adapters/productionServices';
+
+import { registerApp } from './registerApp';
+
+registerApp(createProductionServices());
