@@ -1,12 +1,28 @@
 // Normalizes a link from the system before the router matches it.
 import { getLinkingURL } from 'expo-linking';
 
-import { getImportPath } from '@/components/shell/navigation';
+import { getImportPath, openRunningGame } from '@/components/shell/navigation';
 import { findLinkFragment } from '@/lib/share/link';
 
-export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string {
+/** The link that a tap on the live activity opens. */
+const SCORECARD_LINK_PATTERN = /^lownine:\/{2,3}game\/([\w-]+)$/;
+
+/** Returns the path to open, or null when the link has been handled. */
+export function redirectSystemPath({
+  path,
+  initial,
+}: {
+  path: string;
+  initial: boolean;
+}): string | null {
   // On an Android cold start, the router gives up on the initial link after 150 ms.
   const url = (initial ? getLinkingURL() : null) ?? path;
   const fragment = findLinkFragment(url);
-  return fragment === null ? url : getImportPath(fragment);
+  if (fragment !== null) return getImportPath(fragment);
+
+  const gameId = SCORECARD_LINK_PATTERN.exec(url)?.[1];
+  if (initial || gameId === undefined) return url;
+  // The router would push a second scorecard on top of the screens that are open.
+  openRunningGame(gameId);
+  return null;
 }

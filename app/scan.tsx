@@ -23,7 +23,7 @@ const STATUS_CONTENT = {
   },
   unavailable: {
     artwork: <StatusIcon name="videocam-off-outline" />,
-    title: 'No camera to scan with',
+    title: 'No camera found',
     message: "Ask for the game's link instead, copy it, and paste it here.",
   },
 };

@@ -66,7 +66,7 @@ export default function PlayRoute() {
           message={
             hasRecentGames
               ? 'Shuffle up. The table is waiting.'
-              : 'Tap in each hand as it lies on the table. Low Nine does the adding up.'
+              : 'Tap in each hand as it lies on the table. The app does the adding up.'
           }
         />
       )}

@@ -67,7 +67,7 @@ export default function SettingsRoute() {
       </Section>
       <View style={styles.about}>
         <Logo size={40} />
-        <Footnote>No account. No ads. Everything stays on this phone.</Footnote>
+        <Footnote>{'No account. No ads.\nEverything stays on this phone.'}</Footnote>
         <Footnote>Low Nine {Constants.expoConfig?.version}</Footnote>
       </View>
     </Screen>

@@ -7,8 +7,8 @@ import { Glow } from './Glow';
 export function CardFan({ cardWidth }: { cardWidth: number }) {
   const getSideStyle = (direction: 1 | -1) => ({
     transform: [
-      { translateX: direction * cardWidth * 0.74 },
-      { translateY: cardWidth * 0.16 },
+      { translateX: direction * cardWidth * 0.8 },
+      { translateY: cardWidth * 0.1 },
       { rotate: `${direction * 14}deg` },
     ],
   });
@@ -21,11 +21,14 @@ export function CardFan({ cardWidth }: { cardWidth: number }) {
       <View style={[styles.sideCard, getSideStyle(1)]}>
         <PlayingCard value={0} width={cardWidth} />
       </View>
-      <PlayingCard value={-5} width={cardWidth} />
+      <View style={styles.frontCard}>
+        <PlayingCard value={-5} width={cardWidth} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frontCard: { transform: [{ scale: 1.12 }] },
   sideCard: { position: 'absolute' },
 });

@@ -53,7 +53,12 @@ export const CardSlot = memo(function CardSlot({
 
 const useStyles = createThemedStyles((colors) => ({
   target: { minWidth: MIN_TARGET_SIZE, alignItems: 'center' },
-  empty: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  empty: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: `${colors.textMuted}66`,
+    backgroundColor: colors.surface,
+  },
   selectedEmpty: { backgroundColor: colors.accentTint },
   selection: {
     position: 'absolute',

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { playTapHaptic } from '@/components/ui/haptics';
 import { Screen } from '@/components/ui/Screen';
 import { getHandsInPlay } from '@/lib/rules/cardsInPlay';
@@ -101,15 +101,20 @@ export function HandEditor({ game, address, onSelectPlayer, onSaved }: HandEdito
           ) : (
             <TotalKeypad updateDraft={updateDraft} />
           )}
-          <ButtonRow>
-            <Button variant="secondary" label="Clear" onPress={clearHand} />
+          <View style={styles.buttons}>
+            <Button
+              variant="secondary"
+              label="Clear"
+              onPress={clearHand}
+              style={styles.clearButton}
+            />
             <Button
               label="Save"
               isDisabled={!hand || error !== null}
               onPress={requestSave}
               style={styles.saveButton}
             />
-          </ButtonRow>
+          </View>
         </>
       }
     >
@@ -139,5 +144,7 @@ export function HandEditor({ game, address, onSelectPlayer, onSaved }: HandEdito
 
 const styles = StyleSheet.create({
   content: { gap: 6, paddingTop: 6, paddingBottom: 0 },
+  buttons: { flexDirection: 'row', gap: 10 },
+  clearButton: { flexGrow: 1 },
   saveButton: { flexGrow: 6 },
 });

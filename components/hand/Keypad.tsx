@@ -13,8 +13,6 @@ import { useLayout } from '@/lib/theme/useLayout';
 
 import type { UpdateDraft } from './useHandDraft';
 
-const TALL_KEY_HEIGHT = 56;
-
 export function Keypad({ children }: { children: ReactNode }) {
   return <View style={useStyles().keypad}>{children}</View>;
 }
@@ -33,7 +31,7 @@ interface KeyProps {
 
 export function Key({ label, onPress, isDisabled = false, children }: KeyProps) {
   const styles = useStyles();
-  const { isTall } = useLayout();
+  const { isShort, isTall } = useLayout();
 
   function handlePress() {
     playTapHaptic();
@@ -46,7 +44,12 @@ export function Key({ label, onPress, isDisabled = false, children }: KeyProps) 
       aria-label={label}
       disabled={isDisabled}
       onPress={handlePress}
-      style={[styles.key, isTall && styles.tallKey, isDisabled && styles.disabledKey]}
+      style={[
+        styles.key,
+        isShort && styles.shortKey,
+        isTall && styles.tallKey,
+        isDisabled && styles.disabledKey,
+      ]}
     >
       {children}
     </Touchable>
@@ -84,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: 6 },
   key: {
     flex: 1,
-    minHeight: MIN_TARGET_SIZE + 4,
+    minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,
@@ -92,7 +95,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.key,
   },
-  tallKey: { minHeight: TALL_KEY_HEIGHT },
+  shortKey: { minHeight: MIN_TARGET_SIZE },
+  tallKey: { minHeight: 58 },
   disabledKey: { backgroundColor: 'transparent', borderStyle: 'dashed' },
   numeral: { lineHeight: 27 },
 }));

@@ -14,6 +14,7 @@ import { useLayout } from '@/lib/theme/useLayout';
 
 /** In a narrower chip, the score sits under the avatar. */
 const MIN_WIDE_CHIP_WIDTH = 70;
+const MIN_NAMED_CHIP_WIDTH = 140;
 
 interface PlayerSwitcherProps {
   game: Game;
@@ -33,6 +34,7 @@ export const PlayerSwitcher = memo(function PlayerSwitcher({
   const { contentWidth } = useLayout();
   const seats = game.seats.filter(({ playerId }) => canEditEntry(game, { playerId, holeNumber }));
   const isStacked = contentWidth / seats.length < MIN_WIDE_CHIP_WIDTH;
+  const hasNames = contentWidth / seats.length >= MIN_NAMED_CHIP_WIDTH;
 
   return (
     <View role="tablist" aria-label="Players" style={styles.row}>
@@ -41,6 +43,7 @@ export const PlayerSwitcher = memo(function PlayerSwitcher({
         const entry = getEntry(seat, holeNumber);
         const score = entry && formatScore(entry.total);
         const isSelected = player.id === selectedId;
+        const color = isSelected ? 'accentText' : 'text';
         return (
           <Chip
             key={player.id}
@@ -52,10 +55,21 @@ export const PlayerSwitcher = memo(function PlayerSwitcher({
             style={[styles.chip, isStacked && styles.stackedChip]}
           >
             <Avatar player={player} size={isStacked ? 23 : 26} />
-            {(score !== null || isSelected) && (
+            {hasNames && (
+              <Text
+                variant="captionStrong"
+                color={color}
+                numberOfLines={1}
+                allowFontScaling={false}
+                style={styles.name}
+              >
+                {player.name}
+              </Text>
+            )}
+            {(score !== null || (isSelected && !hasNames)) && (
               <Text
                 variant={isStacked ? 'small' : 'captionStrong'}
-                color={isSelected ? 'accentText' : 'text'}
+                color={color}
                 allowFontScaling={false}
               >
                 {score ?? 'Now'}
@@ -70,6 +84,7 @@ export const PlayerSwitcher = memo(function PlayerSwitcher({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 4 },
-  chip: { flex: 1, gap: 4, paddingHorizontal: 0 },
+  chip: { flex: 1, gap: 4, paddingHorizontal: 4 },
+  name: { flexShrink: 1, marginHorizontal: 2 },
   stackedChip: { flexDirection: 'column', gap: 0, borderRadius: RADIUS.control },
 });

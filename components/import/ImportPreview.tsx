@@ -49,7 +49,7 @@ function DuplicateGameScreen({ game }: { game: Game }) {
       <StatusView
         artwork={<Icon name="checkmark-circle" size={44} color="success" />}
         title="Already in history"
-        message="This phone has this game, so nothing was added."
+        message="This phone has the game, so there is nothing to add."
       />
     </Screen>
   );

@@ -45,7 +45,7 @@ function MatchPage({ player, matches, onChange }: MatchProps & { player: PlayerL
             key={id}
             leading={<Avatar player={getLabel(id)} />}
             title={name}
-            subtitle={takenIds.includes(id) ? 'Replaces their current match' : null}
+            subtitle={takenIds.includes(id) ? 'Already matched' : null}
             isSelected={id === matchedId}
             onPress={() => selectMatch(id)}
           />
@@ -68,9 +68,15 @@ export function PlayerMatchList({ players, matches, onChange, formatValue }: Pla
   const [selectedPlayer, setSelectedPlayer] = useState<PlayerLabel | null>(null);
   const canRematch = localPlayers.length > 0;
 
-  function describeMatch({ id, name }: PlayerLabel): string {
+  function findMatch({ id }: PlayerLabel): PlayerLabel | null {
     const localId = matches.get(id);
-    if (localId !== undefined) return `Matches your ${getLocalLabel(localId).name}`;
+    return localId === undefined ? null : getLocalLabel(localId);
+  }
+
+  function describeMatch(incomingPlayer: PlayerLabel): string {
+    const { name } = incomingPlayer;
+    const match = findMatch(incomingPlayer);
+    if (match) return `Matches your ${match.name}`;
     const savedName = createUniqueName(
       name,
       localPlayers.map((player) => player.name),
@@ -85,7 +91,7 @@ export function PlayerMatchList({ players, matches, onChange, formatValue }: Pla
           <Row
             key={player.id}
             hasChevron={canRematch}
-            leading={<Avatar player={player} />}
+            leading={<Avatar player={findMatch(player) ?? player} />}
             title={player.name}
             subtitle={describeMatch(player)}
             subtitleColor={matches.has(player.id) ? 'textMuted' : 'accentText'}

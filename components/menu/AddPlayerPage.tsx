@@ -20,7 +20,7 @@ import type { MenuPageProps } from './types';
 
 function describeJoining(game: Game): string {
   const currentHole = getCurrentHole(game);
-  return `They play from hole ${currentHole}.${currentHole > 1 ? ' The holes they missed count 0.' : ''}`;
+  return `They play from hole ${currentHole}.${currentHole > 1 ? ' Missed holes count 0.' : ''}`;
 }
 
 function findRejoinRefusal(game: Game, player: Player): string | null {

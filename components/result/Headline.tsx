@@ -7,8 +7,7 @@ import { useLayout } from '@/lib/theme/useLayout';
 import { FRAME_PADDING } from './GoldFrame';
 
 const MIN_FONT_SIZE = 19;
-/** The height that a headline of several lines should fill. */
-const TARGET_HEIGHT = 52;
+const WRAPPED_FONT_SIZE = 32;
 
 /** The approximate advance of `character` in Fraunces Bold, in ems. */
 function estimateCharacterWidth(character: string): number {
@@ -20,12 +19,21 @@ function estimateTextWidth(text: string): number {
   return sumValues(Array.from(text, estimateCharacterWidth));
 }
 
-/** The name on a `GoldFrame`, as large as it can be without breaking inside a word. */
+/** The size at which the widest of `lines` fills `width`. */
+function getFittingSize(lines: readonly string[], width: number): number {
+  return width / Math.max(...lines.map(estimateTextWidth));
+}
+
+/** The name on a `GoldFrame`. Each line of `text` shrinks to fit, and wraps if that is too small. */
 export function Headline({ text, maxFontSize }: { text: string; maxFontSize: number }) {
   const width = useLayout().contentWidth - 2 * FRAME_PADDING;
-  const wordLimit = width / Math.max(...text.split(' ').map(estimateTextWidth));
-  const areaLimit = Math.sqrt((width * TARGET_HEIGHT) / estimateTextWidth(text));
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.floor(Math.min(maxFontSize, wordLimit, areaLimit)));
+  const lines = text.split('\n');
+  const wrappedSize =
+    lines.length > 1 ? 0 : Math.min(WRAPPED_FONT_SIZE, getFittingSize(text.split(' '), width));
+  const fittingSize = Math.max(getFittingSize(lines, width), wrappedSize);
+  const fontSize = Math.floor(
+    Math.max(MIN_FONT_SIZE, Math.min(fittingSize, maxFontSize / Math.sqrt(lines.length))),
+  );
   return (
     <Text
       role="heading"

@@ -58,7 +58,7 @@ export function Highlights({ game, getLabel }: { game: Game; getLabel: LabelLook
             <Row
               leading={<Icon name="swap-vertical" size={24} />}
               title={`${leadChanges.count} lead changes`}
-              subtitle={`${getLabel(leadChanges.lastChange.playerId).name} made the last, on hole ${leadChanges.lastChange.holeNumber}`}
+              subtitle={`${getLabel(leadChanges.lastChange.playerId).name} last took the lead on hole ${leadChanges.lastChange.holeNumber}`}
             />
           )}
         </RowGroup>

@@ -34,7 +34,7 @@ export function WinnerCard({ game, getLabel, isAnimated = false }: WinnerCardPro
         isAnimated={isAnimated}
       />
       <View style={styles.names}>
-        <Headline text={headline} maxFontSize={56} />
+        <Headline text={headline} maxFontSize={game.status === 'finished' ? 56 : 32} />
         <Text isCentered>{subtitle}</Text>
         {describeLateWinners(game, getLabel).map((note) => (
           <Text key={note} variant="captionStrong" color="accentText" isCentered>
@@ -52,6 +52,6 @@ export function WinnerCard({ game, getLabel, isAnimated = false }: WinnerCardPro
 }
 
 const styles = StyleSheet.create({
-  names: { gap: 2 },
+  names: { gap: 4 },
   details: { gap: 14, marginTop: 8 },
 });

@@ -44,9 +44,10 @@ function describeSoleWin(game: Game, seat: Seat, getLabel: LabelLookup): ResultT
 
 function describeSharedWin(game: Game, getLabel: LabelLookup): ResultText {
   const lead = getLead(game);
+  const names = game.winnerIds.map((winnerId) => getLabel(winnerId).name);
   return {
     overline: 'Shared win',
-    headline: formatNames(game.winnerIds, getLabel),
+    headline: names.join(names.length === 2 ? ' &\n' : '\n'),
     subtitle: hasPlayoffHole(game) ? 'Still tied after the playoff' : 'Tied after nine holes',
     figures: createFigures({
       Total: lead?.total,

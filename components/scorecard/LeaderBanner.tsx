@@ -11,8 +11,12 @@ import type { LabelLookup } from '@/lib/rules/playerLabels';
 import type { Lead } from '@/lib/rules/standings';
 import { HOLE_COUNT, type Game } from '@/lib/rules/types';
 import { createThemedStyles } from '@/lib/theme/theme';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { GameClock } from './GameClock';
+
+/** A longer title is set smaller, to leave the height to the scores. */
+const MAX_HEADING_LENGTH = 22;
 
 interface LeaderBannerProps {
   game: Game;
@@ -45,6 +49,7 @@ function getTableRoles(game: Game, holeNumber: number): [string, string][] {
 export function LeaderBanner(props: LeaderBannerProps) {
   const styles = useStyles();
   const { game, lead, getLabel } = props;
+  const { isNarrow } = useLayout();
   const { title, subtitle } = describeBanner(props);
   const openHole = getOpenHole(game);
   return (
@@ -52,7 +57,9 @@ export function LeaderBanner(props: LeaderBannerProps) {
       <View style={styles.lead}>
         <Icon name={lead ? 'trophy' : 'golf'} size={26} />
         <View style={styles.leadText}>
-          <Text variant="heading">{title}</Text>
+          <Text variant={title.length > MAX_HEADING_LENGTH ? 'subheading' : 'heading'}>
+            {title}
+          </Text>
           <View style={styles.subtitleLine}>
             <Text variant="caption" color="textMuted" style={styles.subtitle}>
               {subtitle}
@@ -68,7 +75,7 @@ export function LeaderBanner(props: LeaderBannerProps) {
               <Text variant="overline" color="textMuted" style={styles.roleLabel}>
                 {role}
               </Text>
-              <Text variant="label">{getLabel(playerId).name}</Text>
+              <Text variant={isNarrow ? 'captionStrong' : 'label'}>{getLabel(playerId).name}</Text>
             </View>
           ))}
         </View>
@@ -91,7 +98,8 @@ const useStyles = createThemedStyles((colors) => ({
   roles: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: 8,
+    columnGap: 12,
+    rowGap: 8,
     paddingTop: 10,
     borderTopWidth: 1,
     borderTopColor: colors.border,

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -9,6 +9,8 @@ import type { EntryAddress } from '@/lib/rules/types';
 import { MIN_TARGET_SIZE, RADIUS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
 
+const MAX_MARKER_SIZE = 34;
+
 /** A score, or why there is none: it can be entered now, it comes later, or the hole is not played. */
 export type CellValue = number | 'open' | 'upcoming' | 'unplayed';
 
@@ -16,6 +18,7 @@ interface ScoreCellProps extends EntryAddress {
   playerName: string;
   value: CellValue;
   isHoleWinner: boolean;
+  fontSize: number;
   onPress?: (address: EntryAddress) => void;
 }
 
@@ -30,9 +33,11 @@ export const ScoreCell = memo(function ScoreCell({
   holeNumber,
   value,
   isHoleWinner,
+  fontSize,
   onPress,
 }: ScoreCellProps) {
   const styles = useStyles();
+  const markerStyle = [styles.marker, { maxWidth: MAX_MARKER_SIZE * PixelRatio.getFontScale() }];
   const hasScore = typeof value === 'number';
   return (
     <Touchable
@@ -43,19 +48,19 @@ export const ScoreCell = memo(function ScoreCell({
       style={styles.cell}
     >
       {hasScore && (
-        <View style={[styles.marker, isHoleWinner && styles.winnerRing]}>
+        <View style={[markerStyle, isHoleWinner && styles.winnerRing]}>
           <Text
             variant="label"
             color={value < 0 ? 'success' : 'text'}
             isTabular
-            style={value <= -10 ? styles.longScore : styles.score}
+            style={value <= -10 ? { fontSize: fontSize - 2, letterSpacing: -0.6 } : { fontSize }}
           >
             {formatScore(value)}
           </Text>
         </View>
       )}
       {value === 'open' && (
-        <View style={[styles.marker, styles.openBox]}>
+        <View style={[markerStyle, styles.openBox]}>
           <Icon name="add" size={17} />
         </View>
       )}
@@ -91,7 +96,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.accentText,
   },
-  score: { fontSize: 15 },
-  longScore: { fontSize: 13, letterSpacing: -0.6 },
   dot: { width: 4, height: 4, borderRadius: 2, backgroundColor: colors.border },
 }));

@@ -11,6 +11,7 @@ import type { PlayerLabel } from '@/lib/rules/playerLabels';
 import { getEntry, getSeatTotal, isActiveSeat } from '@/lib/rules/seats';
 import type { EntryAddress, Game, Seat } from '@/lib/rules/types';
 import { createThemedStyles } from '@/lib/theme/theme';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { HoleColumns } from './HoleColumns';
 import { ScoreCell, type CellValue } from './ScoreCell';
@@ -36,6 +37,7 @@ export function ScoreRow({
   onPressCell,
 }: ScoreRowProps) {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   const seatNote = formatSeatNote(seat);
   const textColor = isActiveSeat(seat) ? 'text' : 'textMuted';
 
@@ -73,6 +75,7 @@ export function ScoreRow({
             holeNumber={holeNumber}
             value={getCellValue(holeNumber)}
             isHoleWinner={winnerId === player.id}
+            fontSize={isNarrow ? 13.5 : 15}
             onPress={onPressCell}
           />
         ))}

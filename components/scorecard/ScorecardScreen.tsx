@@ -37,7 +37,7 @@ export function ScorecardScreen({ game }: { game: Game }) {
           trailing={
             hasMenu && (
               <IconButton
-                icon="ellipsis-horizontal-circle"
+                icon="ellipsis-horizontal-circle-outline"
                 label="Game menu"
                 onPress={() => setMenuPage('main')}
               />

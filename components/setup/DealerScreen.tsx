@@ -12,10 +12,9 @@ import { formatList } from '@/lib/format/gameText';
 import type { PlayerLabel } from '@/lib/rules/playerLabels';
 import { useActions } from '@/lib/store/hooks';
 import { DENSE_TEXT_SCALE } from '@/lib/theme/metrics';
-import { useLayout } from '@/lib/theme/useLayout';
 
 import { DealerPicker } from './DealerPicker';
-import { DrawTile } from './DrawTile';
+import { DrawTile, TILE_GAP } from './DrawTile';
 import { useDealerDraw } from './useDealerDraw';
 
 const METHODS = ['draw', 'pick'] as const;
@@ -37,7 +36,6 @@ function DealerStatus({ title, subtitle }: { title: string; subtitle: string }) 
 
 export function DealerScreen({ players }: { players: readonly PlayerLabel[] }) {
   const { startGame } = useActions();
-  const { isTall } = useLayout();
   const draw = useDealerDraw(players.length);
   const [method, setMethod] = useState<(typeof METHODS)[number]>('draw');
   const [pickedIndex, setPickedIndex] = useState<number | null>(null);
@@ -77,12 +75,7 @@ export function DealerScreen({ players }: { players: readonly PlayerLabel[] }) {
             onPress={draw.restartDraw}
           />
         )}
-        <Button
-          label="Confirm"
-          isDisabled={dealerIndex === null}
-          onPress={confirmDealer}
-          style={styles.confirmButton}
-        />
+        <Button label="Confirm" isDisabled={dealerIndex === null} onPress={confirmDealer} />
       </ButtonRow>
     </>
   );
@@ -105,7 +98,7 @@ export function DealerScreen({ players }: { players: readonly PlayerLabel[] }) {
               values={draw.revealedCards
                 .filter((card) => card.seatIndex === seatIndex)
                 .map((card) => card.value)}
-              cardWidth={(isTall ? 92 : 56) * (players.length > 4 ? 0.7 : 1)}
+              playerCount={players.length}
               isCandidate={draw.candidateIndexes.includes(seatIndex)}
               isDealer={seatIndex === dealerIndex}
             />
@@ -129,9 +122,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'center',
     justifyContent: 'center',
-    columnGap: 8,
+    columnGap: TILE_GAP,
     rowGap: 10,
   },
   status: { gap: 2, paddingBottom: 4 },
-  confirmButton: { flexGrow: 3 },
 });

@@ -7,12 +7,16 @@ import { CardBack, PlayingCard } from '@/components/ui/PlayingCard';
 import { Text } from '@/components/ui/Text';
 import { formatScore } from '@/lib/format/numbers';
 import type { CardValue } from '@/lib/rules/deck';
+import { useLayout } from '@/lib/theme/useLayout';
+
+export const TILE_GAP = 8;
+const COMPACT_CARD_WIDTH = 68;
 
 interface DrawTileProps {
   name: string;
   /** The player's revealed cards, in the order drawn. */
   values: readonly CardValue[];
-  cardWidth: number;
+  playerCount: number;
   isCandidate: boolean;
   isDealer: boolean;
 }
@@ -23,12 +27,20 @@ function describeCards(value: CardValue | undefined, previousValue: CardValue | 
   return `Tied on ${formatScore(previousValue)}, then ${formatScore(value)}`;
 }
 
-export function DrawTile({ name, values, cardWidth, isCandidate, isDealer }: DrawTileProps) {
+export function DrawTile({ name, values, playerCount, isCandidate, isDealer }: DrawTileProps) {
+  const { contentWidth, isShort, isTall, hasLargeText } = useLayout();
+  const columnCount = playerCount > 4 && !hasLargeText ? 3 : 2;
+  const width = Math.floor((contentWidth - TILE_GAP * (columnCount - 1)) / columnCount);
+  const hasSpareHeight = isTall || playerCount <= columnCount;
+  const cardWidth = Math.min(
+    width * 0.56,
+    hasSpareHeight ? Infinity : COMPACT_CARD_WIDTH * (isShort ? 0.75 : 1),
+  );
   const value = values.at(-1);
   const previousValue = values.at(-2);
   const caption = describeCards(value, previousValue);
   return (
-    <View accessible role="group" aria-label={`${name}, ${caption}`} style={styles.tile}>
+    <View accessible role="group" aria-label={`${name}, ${caption}`} style={{ width }}>
       <Panel isHighlighted={isDealer} style={styles.panel}>
         <View style={[styles.cards, !isCandidate && styles.dimmed]}>
           {previousValue !== undefined && (
@@ -44,7 +56,7 @@ export function DrawTile({ name, values, cardWidth, isCandidate, isDealer }: Dra
             </Entrance>
           )}
         </View>
-        <Text variant="label" isCentered>
+        <Text variant={columnCount > 2 ? 'captionStrong' : 'label'} isCentered>
           {name}
         </Text>
         <Text variant="caption" color="textMuted" isCentered>
@@ -61,8 +73,7 @@ export function DrawTile({ name, values, cardWidth, isCandidate, isDealer }: Dra
 }
 
 const styles = StyleSheet.create({
-  tile: { width: '48.5%' },
-  panel: { flexGrow: 1, paddingHorizontal: 8, paddingTop: 16, paddingBottom: 10 },
+  panel: { flexGrow: 1, paddingHorizontal: 4, paddingTop: 16, paddingBottom: 10 },
   cards: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', marginBottom: 8 },
   dimmed: { opacity: 0.6 },
   previousCard: { marginRight: -10, transform: [{ rotate: '-10deg' }] },

@@ -105,8 +105,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE + 12,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: 12,
+    gap: 8,
+    paddingHorizontal: 10,
   },
   text: { flex: 1, paddingVertical: 6 },
 });

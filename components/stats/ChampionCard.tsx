@@ -28,7 +28,7 @@ function describeRunningLead(
 export function ChampionCard({ statistics }: { statistics: Statistics }) {
   const now = useCurrentTime();
   const getLabel = usePlayerLabels();
-  const { hasLargeText } = useLayout();
+  const { hasLargeText, isNarrow } = useLayout();
   const [title] = getClubhouseTitles(statistics, now);
   const runningLead = findRunningMonthLead(statistics, now);
   const featuredLead = title ?? runningLead;
@@ -40,7 +40,7 @@ export function ChampionCard({ statistics }: { statistics: Statistics }) {
   return (
     <Panel accessible isHighlighted style={styles.card}>
       {!hasLargeText && (
-        <Medallion initials={formatGroupInitials(playerIds, getLabel)} width={92} />
+        <Medallion initials={formatGroupInitials(playerIds, getLabel)} width={isNarrow ? 64 : 92} />
       )}
       <View style={styles.text}>
         <Text

@@ -28,8 +28,11 @@ export function FormTiles({ form }: Pick<PlayerStatistics, 'form'>) {
           >
             {formatRank(rank)}
           </Text>
-          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={DENSE_TEXT_SCALE}>
+          <Text variant="captionStrong" maxFontSizeMultiplier={DENSE_TEXT_SCALE}>
             {formatScore(total)}
+          </Text>
+          <Text variant="small" color="textMuted" allowFontScaling={false}>
+            {formatDay(endedAt)}
           </Text>
         </Chip>
       ))}
@@ -44,7 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: 6 },
   tile: {
     flex: 1,
-    minHeight: 60,
+    minHeight: 76,
     flexDirection: 'column',
     gap: 0,
     paddingHorizontal: 0,

@@ -14,7 +14,6 @@ import { computeLeaderboard, isLowerBetter, METRICS, type Metric } from '@/lib/s
 import type { Statistics } from '@/lib/stats/statistics';
 import { useCurrentTime, usePlayerLabels } from '@/lib/store/hooks';
 import { useTheme } from '@/lib/theme/theme';
-import { useLayout } from '@/lib/theme/useLayout';
 
 import { formatMetric, METRIC_EXPLANATIONS, METRIC_LABELS } from './metricText';
 
@@ -22,7 +21,6 @@ const VALUE_CHARACTER_WIDTH = 14;
 
 export function Leaderboard({ statistics }: { statistics: Statistics }) {
   const { getPlayerColor } = useTheme();
-  const { isNarrow } = useLayout();
   const getLabel = usePlayerLabels();
   const [metric, setMetric] = useState<Metric>('wins');
   const rows = computeLeaderboard(statistics, metric, useCurrentTime());
@@ -49,7 +47,7 @@ export function Leaderboard({ statistics }: { statistics: Statistics }) {
           return (
             <Row
               key={playerId}
-              hasChevron={!isNarrow}
+              hasChevron
               isHighlighted={isLeader}
               leading={
                 <RankedAvatar player={player} rank={rank} rows={rows} isHighlighted={isLeader} />

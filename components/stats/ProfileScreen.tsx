@@ -52,7 +52,7 @@ export function ProfileScreen({ playerId }: { playerId: string }) {
         <View style={styles.identityText}>
           <Text
             role="heading"
-            variant={player.name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}
+            variant={player.name.length > MAX_TITLE_NAME_LENGTH ? 'subheading' : 'title'}
           >
             {player.name}
           </Text>
@@ -71,7 +71,7 @@ export function ProfileScreen({ playerId }: { playerId: string }) {
           ]}
         />
       </Panel>
-      <Section title="Form · last five, latest on the right">
+      <Section title="Form · last five games">
         <FormTiles form={profile.form} />
       </Section>
       <Section title="Records">

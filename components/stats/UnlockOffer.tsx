@@ -6,6 +6,7 @@ import { Panel } from '@/components/ui/Panel';
 import { Footnote } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useActions, useAppState } from '@/lib/store/hooks';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { PurchaseStatus } from './PurchaseStatus';
 
@@ -27,6 +28,7 @@ export function UnlockOffer() {
   const request = useAppState((state) => state.purchaseRequest);
   const endedGames = useAppState((state) => state.endedGames);
   const { purchaseUnlock, restorePurchase } = useActions();
+  const { isShort } = useLayout();
   const isStoreSheetOpen = request === 'purchase' || request === 'restore';
 
   return (
@@ -35,7 +37,7 @@ export function UnlockOffer() {
         <Text variant="overline" color="accentText" isCentered>
           The Clubhouse
         </Text>
-        <Text role="heading" variant="heading" isCentered>
+        <Text role="heading" variant={isShort ? 'subheading' : 'heading'} isCentered>
           {"Settle who's really best"}
         </Text>
       </View>
@@ -44,9 +46,11 @@ export function UnlockOffer() {
           <Icon name={icon} size={24} />
           <View style={styles.benefitText}>
             <Text variant="label">{title}</Text>
-            <Text variant="caption" color="textMuted">
-              {text}
-            </Text>
+            {!isShort && (
+              <Text variant="caption" color="textMuted">
+                {text}
+              </Text>
+            )}
           </View>
         </View>
       ))}
@@ -73,7 +77,7 @@ export function UnlockOffer() {
 }
 
 const styles = StyleSheet.create({
-  offer: { gap: 14, paddingHorizontal: 20, paddingTop: 20, paddingBottom: 6 },
+  offer: { gap: 12, paddingHorizontal: 20, paddingTop: 20, paddingBottom: 6 },
   heading: { gap: 4 },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   benefitText: { flex: 1 },

@@ -12,9 +12,9 @@ export const METRIC_LABELS: Record<Metric, string> = {
 export const METRIC_EXPLANATIONS: Record<Metric, string> = {
   wins: 'Games won. A shared win counts for each winner.',
   average: 'The mean total of full rounds. Lower is better.',
-  consistency: 'How much totals vary, over two or more full rounds. Lower is steadier.',
+  consistency: 'How much round totals vary. Lower is steadier.',
   holesWon: 'Holes won with the sole lowest score.',
-  titles: 'Clubhouse titles, for the most wins in a finished month.',
+  titles: 'Clubhouse titles: most wins in a finished month.',
 };
 
 export function formatMetric(metric: Metric, value: number | null): string {

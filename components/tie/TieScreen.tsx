@@ -22,11 +22,15 @@ import {
 import { getEntry, getSeatTotal } from '@/lib/rules/seats';
 import { PLAYOFF_HOLE, type Game } from '@/lib/rules/types';
 import { useActions, useSeatLabels } from '@/lib/store/hooks';
+import { getDraftKey } from '@/lib/store/selectors';
+import { useLayout } from '@/lib/theme/useLayout';
 
 export function TieScreen({ game }: { game: Game }) {
-  const { updateGame } = useActions();
+  const { updateGame, discardHandDraft } = useActions();
   const getLabel = useSeatLabels(game);
+  const { isNarrow } = useLayout();
   const tiedSeats = getContenderSeats(game);
+  const isPair = tiedSeats.length === 2;
   const [tiedScore = 0] = tiedSeats.map(
     (seat) => getEntry(seat, PLAYOFF_HOLE)?.total ?? getSeatTotal(seat),
   );
@@ -34,6 +38,10 @@ export function TieScreen({ game }: { game: Game }) {
 
   function choosePlayoff() {
     updateGame(game.id, startPlayoff);
+    // The new playoff hole replaces the last one, including any draft of it.
+    for (const { playerId } of tiedSeats) {
+      discardHandDraft(getDraftKey(game.id, { playerId, holeNumber: PLAYOFF_HOLE }));
+    }
     returnToScorecard();
   }
 
@@ -61,16 +69,15 @@ export function TieScreen({ game }: { game: Game }) {
         </Text>
         <Text
           role="heading"
-          variant="display"
+          variant={isNarrow ? 'title' : 'display'}
           isCentered
-          style={styles.score}
         >{`Tied at ${formatScore(tiedScore)}`}</Text>
         <DiamondDivider />
         <View style={styles.players}>
           {tiedSeats.map(({ playerId }) => (
-            <View key={playerId} style={styles.player}>
-              <Avatar player={getLabel(playerId)} size={tiedSeats.length > 2 ? 56 : 84} />
-              <Text variant="label" isCentered>
+            <View key={playerId} style={isPair ? styles.largePlayer : styles.compactPlayer}>
+              <Avatar player={getLabel(playerId)} size={isPair ? 84 : 32} />
+              <Text variant="label" isCentered={isPair} style={styles.name}>
                 {getLabel(playerId).name}
               </Text>
             </View>
@@ -78,23 +85,22 @@ export function TieScreen({ game }: { game: Game }) {
         </View>
       </Panel>
       <StandingsList game={game} getLabel={getLabel} omittedSeats={tiedSeats} />
-      <View>
-        <Button variant="plain" label="Check the scorecard" onPress={returnToScorecard} />
-      </View>
+      <Button variant="plain" label="Check the scorecard" onPress={returnToScorecard} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { gap: 8, paddingHorizontal: 20, paddingVertical: 24 },
-  score: { fontSize: 42 },
   players: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: 24,
-    rowGap: 12,
+    columnGap: 16,
+    rowGap: 8,
     marginTop: 10,
   },
-  player: { minWidth: 72, maxWidth: '100%', alignItems: 'center', gap: 8 },
+  largePlayer: { width: '44%', alignItems: 'center', gap: 8 },
+  compactPlayer: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8 },
+  name: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -90,7 +90,7 @@ export function BottomSheet({ onDismiss, children }: BottomSheetProps) {
             style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, 12) }, sheetStyle]}
           >
             <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} style={styles.dragArea}>
+              <View testID="sheet-handle" collapsable={false} style={styles.dragArea}>
                 <View style={styles.dragHandle} />
               </View>
             </GestureDetector>

@@ -1,16 +1,19 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { GOLD, type ColorName } from '@/lib/theme/colors';
 import { CONTROL_HEIGHT, MIN_TARGET_SIZE, RADIUS } from '@/lib/theme/metrics';
 import { createThemedStyles, useTheme } from '@/lib/theme/theme';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MAX_LABEL_SCALE = 1.5;
+/** Half of this width fits the longest label that shares a row. */
+const MIN_EQUAL_ROW_WIDTH = 350;
 
 const CONTENT_COLORS = {
   primary: 'onAccent',
@@ -70,16 +73,27 @@ export function Button({
   );
 }
 
-/** Sets buttons side by side, and stacks them when their labels do not fit. */
+/** Sets buttons side by side: in equal halves where there is room, and stacked where there is none. */
 export function ButtonRow({ children }: { children: ReactNode }) {
-  return <View style={useStyles().row}>{children}</View>;
+  const styles = useStyles();
+  const { contentWidth, fontScale } = useLayout();
+  const hasEqualWidths = contentWidth / fontScale >= MIN_EQUAL_ROW_WIDTH;
+  return (
+    <View style={styles.row}>
+      {Children.map(
+        children,
+        (button) =>
+          button && <View style={[styles.cell, hasEqualWidths && styles.equalCell]}>{button}</View>,
+      )}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+  equalCell: { flexBasis: 0 },
   button: {
-    flexGrow: 1,
-    maxWidth: '100%',
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,6 +7,8 @@ import { useLayout } from '@/lib/theme/useLayout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MIN_FIGURE_WIDTH = 95;
+
 export interface Figure {
   label: string;
   value: string;
@@ -16,11 +18,15 @@ export interface Figure {
 /** Large numbers with labels, side by side, or stacked at large text sizes. */
 export function FigureRow({ figures }: { figures: readonly Figure[] }) {
   const styles = useStyles();
-  const { hasLargeText } = useLayout();
+  const { contentWidth, fontScale, isNarrow } = useLayout();
+  const isStacked = contentWidth / fontScale < figures.length * MIN_FIGURE_WIDTH;
   return (
-    <View style={hasLargeText ? styles.column : styles.row}>
+    <View style={isStacked ? styles.column : styles.row}>
       {figures.map(({ label, value, onPress }, index) => {
-        const style = [styles.figure, index > 0 && !hasLargeText && styles.divided];
+        const style = [
+          styles.figure,
+          !isStacked && [styles.rowFigure, index > 0 && styles.divided],
+        ];
         const content = (
           <>
             <Text variant="number">{value}</Text>
@@ -28,7 +34,7 @@ export function FigureRow({ figures }: { figures: readonly Figure[] }) {
               variant="overline"
               color={onPress ? 'accentText' : 'textMuted'}
               isCentered
-              style={styles.label}
+              style={isNarrow ? styles.narrowLabel : styles.label}
             >
               {label}
             </Text>
@@ -51,14 +57,13 @@ export function FigureRow({ figures }: { figures: readonly Figure[] }) {
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
   column: { gap: 12 },
+  rowFigure: { flex: 1 },
   figure: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '30%',
     minHeight: MIN_TARGET_SIZE,
     alignItems: 'center',
     gap: 2,
   },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
-  label: { letterSpacing: 0.6 },
+  narrowLabel: { fontSize: 10, letterSpacing: 0.3 },
+  label: { letterSpacing: 0.5 },
 }));

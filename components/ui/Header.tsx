@@ -8,6 +8,8 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MAX_FULL_SIZE_TITLE_LENGTH = 22;
+
 export function BackButton({ onPress = router.back }: { onPress?: () => void }) {
   return <IconButton icon="chevron-back" label="Back" onPress={onPress} />;
 }
@@ -34,7 +36,10 @@ export function HeaderTitle({ children }: { children: string }) {
       isCentered
       numberOfLines={2}
       maxFontSizeMultiplier={DENSE_TEXT_SCALE}
-      style={styles.titleText}
+      style={[
+        styles.titleText,
+        children.length > MAX_FULL_SIZE_TITLE_LENGTH && styles.longTitleText,
+      ]}
     >
       {children}
     </Text>
@@ -84,6 +89,7 @@ const styles = StyleSheet.create({
   trailing: { alignItems: 'flex-end' },
   title: { flex: 1 },
   titleText: { lineHeight: MIN_TARGET_SIZE / 2 },
+  longTitleText: { fontSize: 15, lineHeight: 19 },
   button: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: 12 },
   tabBar: {
     minHeight: 64,

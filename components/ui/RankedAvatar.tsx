@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NO_VALUE } from '@/lib/format/numbers';
 import type { PlayerLabel } from '@/lib/rules/playerLabels';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { Avatar } from './Avatar';
 import { Text } from './Text';
@@ -15,6 +16,7 @@ interface RankedAvatarProps {
 }
 
 export function RankedAvatar({ player, rank, rows, isHighlighted }: RankedAvatarProps) {
+  const { isNarrow } = useLayout();
   const tiePrefix = rows.filter((row) => row.rank === rank).length > 1 ? 'T' : '';
   return (
     <View style={styles.row}>
@@ -27,12 +29,12 @@ export function RankedAvatar({ player, rank, rows, isHighlighted }: RankedAvatar
       >
         {rank === null ? NO_VALUE : `${tiePrefix}${rank}`}
       </Text>
-      <Avatar player={player} size={36} />
+      <Avatar player={player} size={isNarrow ? 30 : 36} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8, marginLeft: -4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6, marginLeft: -4 },
   rank: { minWidth: 26 },
 });

@@ -15,7 +15,10 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   titleColor?: ColorName;
   subtitleColor?: ColorName;
   leading?: ReactNode;
+  /** A value at the end of the row. At large text sizes it moves under the text. */
   trailing?: ReactNode;
+  /** The state of a row that is a radio button or a switch. */
+  indicator?: ReactNode;
   /** Shown under the text. */
   children?: ReactNode;
   hasChevron?: boolean;
@@ -30,20 +33,25 @@ export function Row({
   subtitleColor = 'textMuted',
   leading,
   trailing,
+  indicator,
   children,
   hasChevron = false,
   isHighlighted = false,
   ...touchableProps
 }: RowProps) {
   const styles = useStyles();
-  const { hasLargeText } = useLayout();
+  const { hasLargeText, isNarrow } = useLayout();
   const { onPress, disabled } = touchableProps;
-  const style = [styles.row, isHighlighted && styles.highlighted];
+  const style = [styles.row, isNarrow && styles.narrowRow, isHighlighted && styles.highlighted];
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant="label" color={disabled ? 'textMuted' : titleColor}>
+        <Text
+          variant="label"
+          color={disabled ? 'textMuted' : titleColor}
+          style={isNarrow && styles.narrowTitle}
+        >
           {title}
         </Text>
         {subtitle ? (
@@ -55,7 +63,10 @@ export function Row({
         {hasLargeText && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
       {!hasLargeText && trailing}
-      {hasChevron && !disabled && <Icon name="chevron-forward" size={18} color="textMuted" />}
+      {indicator}
+      {hasChevron && !disabled && !(isNarrow && trailing) && (
+        <Icon name="chevron-forward" size={18} color="textMuted" />
+      )}
     </>
   );
 
@@ -84,7 +95,7 @@ export function RadioRow({ isSelected, ...props }: RowProps & { isSelected: bool
       role="radio"
       aria-checked={isSelected}
       isHighlighted={isSelected}
-      trailing={indicator}
+      indicator={indicator}
       {...props}
     />
   );
@@ -102,6 +113,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  narrowRow: { gap: 8, paddingHorizontal: 12 },
+  narrowTitle: { fontSize: 15 },
   highlighted: { backgroundColor: colors.accentTint },
   text: { flex: 1 },
   stackedTrailing: {

@@ -37,7 +37,7 @@ export function StatusView({ artwork, title, message, children }: StatusViewProp
       <Text role="heading" variant="heading" isCentered>
         {title}
       </Text>
-      <Text color="textMuted" isCentered>
+      <Text color="textMuted" isCentered style={styles.message}>
         {message}
       </Text>
       {children ? <View style={styles.actions}>{children}</View> : null}
@@ -59,8 +59,15 @@ export function LoadingView({ label }: { label: string }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { flexGrow: 1, justifyContent: 'center', gap: 8, padding: 16 },
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 8,
+    paddingVertical: 16,
+    paddingHorizontal: 4,
+  },
   artwork: { alignItems: 'center', marginBottom: 12 },
+  message: { alignSelf: 'center', maxWidth: 300 },
   actions: { gap: 10, marginTop: 12 },
   glow: { inset: -56 },
   outerRing: {

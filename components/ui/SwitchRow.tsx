@@ -19,7 +19,7 @@ export function SwitchRow({ isOn, ...props }: RowProps & { isOn: boolean }) {
       <Animated.View style={[styles.thumb, thumbStyle]} />
     </View>
   );
-  return <Row role="switch" aria-checked={isOn} trailing={track} {...props} />;
+  return <Row role="switch" aria-checked={isOn} indicator={track} {...props} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
