@@ -35,7 +35,7 @@ for (const [phoneName, { width, height, insets, fontScale = 1 }] of Object.entri
       test(stateName, async ({ page, context }) => {
         const session = await context.newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-        await page.addInitScript(emulateLargeText, fontScale);
+        if (fontScale > 1) await page.addInitScript(emulateLargeText, fontScale);
         await openScreenState(page, stateName);
 
         for (let pageNumber = 1; pageNumber <= MAX_PAGE_COUNT; pageNumber += 1) {

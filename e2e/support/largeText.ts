@@ -4,7 +4,7 @@
  */
 export function emulateLargeText(fontScale) {
   window.previewFontScale = fontScale;
-  const scaledElements = new WeakSet();
+  const unscaledStyles = new WeakMap();
 
   function findMaxScale(element) {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
@@ -16,17 +16,22 @@ export function emulateLargeText(fontScale) {
     return 1;
   }
 
-  function scaleNewElements() {
+  function scaleElements() {
     for (const element of document.querySelectorAll('[dir="auto"]')) {
-      if (scaledElements.has(element)) continue;
-      scaledElements.add(element);
+      const { style } = element;
+      Object.assign(style, unscaledStyles.get(element));
       const scale = Math.min(fontScale, findMaxScale(element));
       if (scale === 1) continue;
+      unscaledStyles.set(element, { fontSize: style.fontSize, lineHeight: style.lineHeight });
       const { fontSize, lineHeight } = getComputedStyle(element);
-      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-      element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+      style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     }
   }
 
-  new MutationObserver(scaleNewElements).observe(document, { childList: true, subtree: true });
+  new MutationObserver(scaleElements).observe(document, {
+    characterData: true,
+    childList: true,
+    subtree: true,
+  });
 }
