@@ -5,7 +5,7 @@ function createPlatformProject(platform, otherPlatform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    resolver: 'react-native-worklets/jest/resolver',
+    resolver: '<rootDir>/tests/support/moduleResolver.js',
     moduleNameMapper,
     setupFilesAfterEnv: ['<rootDir>/tests/support/setupNativeMocks.ts'],
     testMatch: ['<rootDir>/tests/{screens,adapters}/**/*.test.{ts,tsx}'],
