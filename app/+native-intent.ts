@@ -1,7 +1,7 @@
 // Normalizes a link from the system before the router matches it.
 import { getLinkingURL } from 'expo-linking';
 
-import { getImportPath, openRunningGame } from '@/components/shell/navigation';
+import { getImportPath, returnToScorecard } from '@/components/shell/navigation';
 import { findLinkFragment } from '@/lib/share/link';
 
 /** The link that a tap on the live activity opens. */
@@ -23,6 +23,6 @@ export function redirectSystemPath({
   const gameId = SCORECARD_LINK_PATTERN.exec(url)?.[1];
   if (initial || gameId === undefined) return url;
   // The router would push a second scorecard on top of the screens that are open.
-  openRunningGame(gameId);
+  returnToScorecard(gameId);
   return null;
 }

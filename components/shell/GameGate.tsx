@@ -2,15 +2,21 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Header } from '@/components/ui/Header';
-import type { Game } from '@/lib/rules/types';
+import { GAME_STATUSES, type Game, type GameStatus } from '@/lib/rules/types';
 import { useAppState } from '@/lib/store/hooks';
 import { findGame } from '@/lib/store/selectors';
 
 import { HistoryGate } from './HistoryGate';
 import { NotFoundScreen } from './NotFoundScreen';
 
+interface GameGateProps {
+  /** The statuses that the screen can show. A link can name a game in any other. */
+  statuses?: readonly GameStatus[];
+  children: (game: Game) => ReactNode;
+}
+
 /** Passes `children` the game that the route's `gameId` names. */
-export function GameGate({ children }: { children: (game: Game) => ReactNode }) {
+export function GameGate({ statuses = GAME_STATUSES, children }: GameGateProps) {
   const { gameId } = useLocalSearchParams<{ gameId: string }>();
   const storedGame = useAppState((state) => findGame(state, gameId));
   // A deleted game stays on its screen while that screen animates out.
@@ -18,7 +24,8 @@ export function GameGate({ children }: { children: (game: Game) => ReactNode }) 
   if (storedGame && storedGame !== lastGame) setLastGame(storedGame);
 
   const game = storedGame ?? lastGame;
-  if (game?.id === gameId) return children(game);
+  if (game?.id === gameId)
+    return statuses.includes(game.status) ? children(game) : <NotFoundScreen />;
   return (
     <HistoryGate header={<Header />}>
       <NotFoundScreen

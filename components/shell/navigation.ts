@@ -17,6 +17,12 @@ export function openScorecard(gameId: string): void {
   router.push(`/game/${gameId}`);
 }
 
+/** Closes the screens above the scorecard, or opens it when only the tabs are showing. */
+export function returnToScorecard(gameId: string): void {
+  if (router.canDismiss()) router.dismissTo(`/game/${gameId}`);
+  else openScorecard(gameId);
+}
+
 export function openHandEntry(gameId: string, { playerId, holeNumber }: EntryAddress): void {
   router.push(`/game/${gameId}/hand?holeNumber=${holeNumber}&playerId=${playerId}`);
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { StandingsList } from '@/components/result/StandingsList';
-import { openNewResult } from '@/components/shell/navigation';
+import { openNewResult, returnToScorecard } from '@/components/shell/navigation';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
@@ -34,7 +34,6 @@ export function TieScreen({ game }: { game: Game }) {
   const [tiedScore = 0] = tiedSeats.map(
     (seat) => getEntry(seat, PLAYOFF_HOLE)?.total ?? getSeatTotal(seat),
   );
-  const returnToScorecard = () => router.dismissTo(`/game/${game.id}`);
 
   function choosePlayoff() {
     updateGame(game.id, startPlayoff);
@@ -42,7 +41,7 @@ export function TieScreen({ game }: { game: Game }) {
     for (const { playerId } of tiedSeats) {
       discardHandDraft(getDraftKey(game.id, { playerId, holeNumber: PLAYOFF_HOLE }));
     }
-    returnToScorecard();
+    returnToScorecard(game.id);
   }
 
   function chooseSharedWin() {
@@ -85,7 +84,11 @@ export function TieScreen({ game }: { game: Game }) {
         </View>
       </Panel>
       <StandingsList game={game} getLabel={getLabel} omittedSeats={tiedSeats} />
-      <Button variant="plain" label="Check the scorecard" onPress={returnToScorecard} />
+      <Button
+        variant="plain"
+        label="Check the scorecard"
+        onPress={() => returnToScorecard(game.id)}
+      />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -41,6 +42,8 @@ export function BottomSheet({ onDismiss, children }: BottomSheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  // A link can open another screen while the sheet is up, and a modal would cover it.
+  const isFocused = useIsFocused();
   const offset = useSharedValue(windowHeight);
   const [isClosing, setIsClosing] = useState(false);
 
@@ -67,6 +70,7 @@ export function BottomSheet({ onDismiss, children }: BottomSheetProps) {
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

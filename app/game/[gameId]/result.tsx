@@ -5,5 +5,9 @@ import { GameGate } from '@/components/shell/GameGate';
 
 export default function ResultRoute() {
   const { isNew } = useLocalSearchParams<{ isNew?: string }>();
-  return <GameGate>{(game) => <ResultScreen game={game} isNew={isNew === 'true'} />}</GameGate>;
+  return (
+    <GameGate statuses={['finished', 'abandoned', 'tiebreak']}>
+      {(game) => <ResultScreen game={game} isNew={isNew === 'true'} />}
+    </GameGate>
+  );
 }
