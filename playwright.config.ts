@@ -22,6 +22,7 @@ export default defineConfig({
     { name: 'journeys', testMatch: 'journeys/*.spec.ts' },
     { name: 'accessibility', testMatch: 'accessibility.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.spec.ts' },
+    { name: 'benchmark', testDir: 'benchmarks' },
   ],
   webServer: {
     command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PORT}`,

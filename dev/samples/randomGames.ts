@@ -21,6 +21,14 @@ function dealHand(deck: CardValue[], random: RandomSource): CardValue[] {
   return [...topRow, ...bottomRow];
 }
 
+export function playRandomHole(game: Game, random: RandomSource): Game {
+  const deck = createDeck();
+  return playHole(
+    game,
+    game.seats.map(() => dealHand(deck, random)),
+  );
+}
+
 export function createRandomGame(
   players: readonly Player[],
   createdAt: number,
@@ -29,11 +37,7 @@ export function createRandomGame(
   let game = createSampleGame(random.createId(), players, createdAt);
   while (game.status !== 'finished') {
     if (isAwaitingTieResolution(game)) game = startPlayoff(game);
-    const deck = createDeck();
-    game = playHole(
-      game,
-      players.map(() => dealHand(deck, random)),
-    );
+    game = playRandomHole(game, random);
   }
   return game;
 }
