@@ -121,6 +121,8 @@ test('a screen that throws offers a way back to the running game', async () => {
 test.each([
   ['an unknown route', '/no/such/route', 'Out of bounds'],
   ['an unknown game', '/game/deleted', "This game isn't here"],
+  ['the result of a running game', '/game/game-1/result', 'Out of bounds'],
+  ['the share screen of a running game', '/game/game-1/share', 'Out of bounds'],
   ['a hole that is not open', '/game/game-1/hand?holeNumber=5&playerId=ann', 'Out of bounds'],
 ])('%s offers a way back to Play', async (_description, path, expectedTitle) => {
   await renderApp({ games: GAMES }, { path });

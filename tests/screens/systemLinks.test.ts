@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { playHole } from '@/dev/samples/gameBuilder';
+
 import { createTestGame, playRound } from '../support/games';
 import {
   emitSystemEvent,
@@ -18,6 +20,7 @@ const expoLinking = jest.requireMock('expo-linking');
 const getLinkingUrlSpy = jest.spyOn(expoLinking, 'getLinkingURL');
 jest.spyOn(expoLinking, 'addEventListener');
 
+const LIVE_ACTIVITY_LINK = 'lownine:///game/game-1';
 const SHARED_GAME = playRound([[3, 5]], { id: 'shared' });
 
 let link;
@@ -80,7 +83,7 @@ describe('a cold start', () => {
   });
 
   test('from the live activity opens the scorecard, with Play under it', async () => {
-    await launchWithLink('lownine:///game/game-1', { games: [createTestGame(2)] });
+    await launchWithLink(LIVE_ACTIVITY_LINK, { games: [createTestGame(2)] });
     expect(getHeading('Hole 1 of 9')).toBeOnTheScreen();
 
     await tapButtons('Back');
@@ -117,11 +120,31 @@ describe('a warm start', () => {
     expect(getButton('Top row, column 1, 7')).toBeOnTheScreen();
   });
 
+  test('a tap on the live activity from Play opens the scorecard above it', async () => {
+    await renderApp({ games: [createTestGame(2)] });
+    await openLink(LIVE_ACTIVITY_LINK);
+    expect(getHeading('Hole 1 of 9')).toBeOnTheScreen();
+
+    await tapButtons('Back');
+    expect(getButton('Resume')).toBeOnTheScreen();
+  });
+
   test('after a tap on the live activity during hand entry, Back goes to Play', async () => {
     await renderApp({ games: [createTestGame(2)] });
     await tapButtons('Resume', 'Score hole 1');
-    await openLink('lownine:///game/game-1');
+    await openLink(LIVE_ACTIVITY_LINK);
     expect(getHeading('Hole 1 of 9')).toBeOnTheScreen();
+
+    await tapButtons('Back');
+    expect(screen).toHavePathname('/');
+  });
+
+  test('a tap on the live activity during a correction leaves one scorecard open', async () => {
+    await renderApp({ games: [playHole(createTestGame(2), [1, 2])] });
+    await tapButtons('Resume', 'Ann, hole 1, 1', '7');
+    await openLink(LIVE_ACTIVITY_LINK);
+    await tapButtons('Discard');
+    expect(getButton('Ann, hole 1, 1')).toBeOnTheScreen();
 
     await tapButtons('Back');
     expect(screen).toHavePathname('/');
