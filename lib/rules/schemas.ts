@@ -56,20 +56,21 @@ const seatSchema = z.object({
   entries: z.array(entrySchema.nullable()).length(PLAYOFF_HOLE),
 });
 
-export const gameSchema: z.ZodType<Game> = z
-  .object({
-    id: idSchema,
-    createdAt: timestampSchema,
-    endedAt: timestampSchema.nullable(),
-    status: z.enum(GAME_STATUSES),
-    seats: z.array(seatSchema).min(MIN_PLAYER_COUNT).max(MAX_SEAT_COUNT),
-    dealerIdByHole: z.record(z.string().regex(/^([1-9]|10)$/), idSchema),
-    tieResolution: z.enum(TIE_RESOLUTIONS),
-    playoffPlayerIds: z.array(idSchema),
-    playoffHoleCount: z.int().min(0),
-    winnerIds: z.array(idSchema),
-    elapsedSeconds: z.int().min(0),
-    lastResumedAt: timestampSchema.nullable(),
-    importedFrom: idSchema.nullable(),
-  })
-  .refine(isConsistentGame);
+const gameFieldsSchema = z.object({
+  id: idSchema,
+  createdAt: timestampSchema,
+  endedAt: timestampSchema.nullable(),
+  status: z.enum(GAME_STATUSES),
+  seats: z.array(seatSchema).min(MIN_PLAYER_COUNT).max(MAX_SEAT_COUNT),
+  dealerIdByHole: z.record(z.string().regex(/^([1-9]|10)$/), idSchema),
+  tieResolution: z.enum(TIE_RESOLUTIONS),
+  playoffPlayerIds: z.array(idSchema),
+  playoffHoleCount: z.int().min(0),
+  winnerIds: z.array(idSchema),
+  elapsedSeconds: z.int().min(0),
+  lastResumedAt: timestampSchema.nullable(),
+  importedFrom: idSchema.nullable(),
+});
+
+/** Compiled, because validation is most of the cost of loading a history or a backup. */
+export const gameSchema: z.ZodType<Game> = z.compile(gameFieldsSchema.refine(isConsistentGame));
