@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
@@ -29,7 +29,7 @@ import { WinnerCard } from './WinnerCard';
 
 /** The scroll offsets between which the name on the card leaves and the title fades in. */
 const TITLE_FADE_OFFSETS = [240, 300];
-const TABLES_DELAY_MS = 750;
+const TABLES_DELAY_MS = 650;
 
 /** `isNew` is true directly after the game has ended, and plays the entrance. */
 export function ResultScreen({ game, isNew }: { game: Game; isNew: boolean }) {
@@ -41,6 +41,8 @@ export function ResultScreen({ game, isNew }: { game: Game; isNew: boolean }) {
   const titleStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), TITLE_FADE_OFFSETS, [0, 1], 'clamp'),
   }));
+  // The card is drawn first, and everything under it in a second, interruptible render.
+  const hasTables = useDeferredValue(true, false);
   const outcome = formatOutcome(game, getLabel);
   useAnnouncement(isNew ? outcome : null);
 
@@ -62,19 +64,21 @@ export function ResultScreen({ game, isNew }: { game: Game; isNew: boolean }) {
         <Entrance effect="slide" isAnimated={isNew}>
           <WinnerCard game={game} getLabel={getLabel} isAnimated={isNew} />
         </Entrance>
-        <Entrance effect="slide" delayMs={TABLES_DELAY_MS} isAnimated={isNew}>
-          <View style={styles.sections}>
-            <ResultTables game={game} getLabel={getLabel} onPressCell={setShownAddress} />
-            <DeficitChart game={game} getLabel={getLabel} />
-            <Highlights game={game} getLabel={getLabel} />
-            <Button
-              variant="plainDestructive"
-              label="Delete game"
-              icon="trash-outline"
-              onPress={() => setIsDeleting(true)}
-            />
-          </View>
-        </Entrance>
+        {hasTables && (
+          <Entrance effect="slide" delayMs={TABLES_DELAY_MS} isAnimated={isNew}>
+            <View style={styles.sections}>
+              <ResultTables game={game} getLabel={getLabel} onPressCell={setShownAddress} />
+              <DeficitChart game={game} getLabel={getLabel} />
+              <Highlights game={game} getLabel={getLabel} />
+              <Button
+                variant="plainDestructive"
+                label="Delete game"
+                icon="trash-outline"
+                onPress={() => setIsDeleting(true)}
+              />
+            </View>
+          </Entrance>
+        )}
       </Screen>
       {isNew && game.status === 'finished' && <Confetti />}
       {shownAddress && (
