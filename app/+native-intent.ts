@@ -2,7 +2,7 @@
 import { getLinkingURL } from 'expo-linking';
 
 import { getImportPath, returnToScorecard } from '@/components/shell/navigation';
-import { findLinkFragment } from '@/lib/share/link';
+import { findLinkFragment } from '@/lib/share/linkText';
 
 /** The link that a tap on the live activity opens. */
 const SCORECARD_LINK_PATTERN = /^lownine:\/{2,3}game\/([\w-]+)$/;

@@ -7,7 +7,7 @@ import { Button, type ButtonVariant } from '@/components/ui/Button';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/lib/services/ServicesContext';
-import { findLinkFragment } from '@/lib/share/link';
+import { findLinkFragment } from '@/lib/share/linkText';
 
 export const UNREADABLE_LINK_MESSAGE = "This link can't be read";
 

@@ -9,7 +9,7 @@ import { InlineMessage } from '@/components/ui/InlineMessage';
 import { Panel } from '@/components/ui/Panel';
 import { Footnote } from '@/components/ui/Section';
 import { useServices } from '@/lib/services/ServicesContext';
-import { findLinkFragment } from '@/lib/share/link';
+import { findLinkFragment } from '@/lib/share/linkText';
 import { useAppState } from '@/lib/store/hooks';
 import { GOLD } from '@/lib/theme/colors';
 import { RADIUS } from '@/lib/theme/metrics';

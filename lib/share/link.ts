@@ -5,10 +5,9 @@ import { parseJson } from '@/lib/rules/json';
 import type { LabelLookup } from '@/lib/rules/playerLabels';
 import type { Game } from '@/lib/rules/types';
 
+import { LINK_PREFIX } from './linkText';
 import { createGameFromPayload, createPayload, payloadSchema } from './payload';
 
-const LINK_PREFIX = 'lownine://import#';
-const LINK_PATTERN = /lownine:\/{2,3}import\/?(?:(?:#|%23)([\w-]*))?/i;
 /** jszip cannot bound its output, so the input is bounded instead. */
 const MAX_LINK_LENGTH = 2000;
 const PAYLOAD_FILE_NAME = 'g';
@@ -21,12 +20,6 @@ export async function encodeShareLink(game: Game, getLabel: LabelLookup): Promis
     .file(PAYLOAD_FILE_NAME, payloadText, { date: PAYLOAD_FILE_DATE })
     .generateAsync({ type: 'base64', compression: 'DEFLATE', compressionOptions: { level: 9 } });
   return LINK_PREFIX + base64.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
-}
-
-/** The fragment of the first share link in `text`, or null when `text` contains no share link. */
-export function findLinkFragment(text: string): string | null {
-  const match = LINK_PATTERN.exec(text);
-  return match ? (match[1] ?? '') : null;
 }
 
 async function readPayloadText(fragment: string): Promise<string | null> {

@@ -1,6 +1,7 @@
 import { createSeededRandom } from '@/dev/seededRandom';
 import { createSeatLabelLookup } from '@/lib/rules/playerLabels';
-import { decodeLinkFragment, encodeShareLink, findLinkFragment } from '@/lib/share/link';
+import { decodeLinkFragment, encodeShareLink } from '@/lib/share/link';
+import { findLinkFragment } from '@/lib/share/linkText';
 
 import { getStandingRows } from './games';
 

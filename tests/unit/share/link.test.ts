@@ -6,7 +6,7 @@ import { getRandomIndex } from '@/lib/rules/dealerDraw';
 import { abandonGame } from '@/lib/rules/game';
 import { createSeatLabelLookup } from '@/lib/rules/playerLabels';
 import { addPlayer } from '@/lib/rules/roster';
-import { findLinkFragment } from '@/lib/share/link';
+import { findLinkFragment } from '@/lib/share/linkText';
 import { createPayload } from '@/lib/share/payload';
 import {
   createTestGame,
