@@ -1,5 +1,5 @@
 // Normalizes a link from the system before the router matches it.
-import { getLinkingURL } from 'expo-linking';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 
 import { getImportPath, returnToScorecard } from '@/components/shell/navigation';
 import { findLinkFragment } from '@/lib/share/linkText';
@@ -17,6 +17,8 @@ export function redirectSystemPath({
 }): string | null {
   // On an Android cold start, the router gives up on the initial link after 150 ms.
   const url = (initial ? getLinkingURL() : null) ?? path;
+  // Android keeps the last link for the life of the process, and would open it at the next start.
+  clearInitialURL();
   const fragment = findLinkFragment(url);
   if (fragment !== null) return getImportPath(fragment);
 

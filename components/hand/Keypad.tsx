@@ -97,6 +97,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   shortKey: { minHeight: MIN_TARGET_SIZE },
   tallKey: { minHeight: 58 },
-  disabledKey: { backgroundColor: 'transparent', borderStyle: 'dashed' },
+  disabledKey: { backgroundColor: 'transparent' },
   numeral: { lineHeight: 27 },
 }));

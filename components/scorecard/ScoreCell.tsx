@@ -37,7 +37,8 @@ export const ScoreCell = memo(function ScoreCell({
   onPress,
 }: ScoreCellProps) {
   const styles = useStyles();
-  const markerStyle = [styles.marker, { maxWidth: MAX_MARKER_SIZE * PixelRatio.getFontScale() }];
+  const maxSize = MAX_MARKER_SIZE * PixelRatio.getFontScale();
+  const markerStyle = [styles.marker, { maxWidth: maxSize, maxHeight: maxSize }];
   const hasScore = typeof value === 'number';
   return (
     <Touchable
@@ -85,6 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
   marker: {
     width: '90%',
     minWidth: 28,
+    minHeight: 28,
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',

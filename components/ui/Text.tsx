@@ -1,4 +1,12 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  type StyleProp,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import type { ColorName } from '@/lib/theme/colors';
 import { useTheme } from '@/lib/theme/theme';
@@ -16,27 +24,43 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
+function getDefaultMaxScale(variant: TextVariant): number {
+  const scaleLimit = MAX_SCALED_FONT_SIZE / TEXT_STYLES[variant].fontSize;
+  return Math.max(1, Math.min(MAX_TEXT_SCALE, scaleLimit));
+}
+
+function scaleTextStyle(style: StyleProp<TextStyle>, scale: number): TextStyle {
+  const { fontSize = 0, lineHeight = 0, ...otherStyles } = StyleSheet.flatten(style);
+  return { ...otherStyles, fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
   isCentered,
   isTabular,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps) {
   const { colors } = useTheme();
-  const textStyle = TEXT_STYLES[variant];
-  const maxScale = Math.max(1, Math.min(MAX_TEXT_SCALE, MAX_SCALED_FONT_SIZE / textStyle.fontSize));
+  const maxScale = maxFontSizeMultiplier ?? getDefaultMaxScale(variant);
+  const textStyle = [
+    TEXT_STYLES[variant],
+    { color: colors[color] },
+    isCentered && styles.centered,
+    isTabular && styles.tabular,
+    style,
+  ];
+  // Android applies maxFontSizeMultiplier to fontSize but not to lineHeight.
+  const needsManualCap =
+    Platform.OS === 'android' && allowFontScaling && PixelRatio.getFontScale() > maxScale;
   return (
     <NativeText
+      allowFontScaling={allowFontScaling && !needsManualCap}
       maxFontSizeMultiplier={maxScale}
-      style={[
-        textStyle,
-        { color: colors[color] },
-        isCentered && styles.centered,
-        isTabular && styles.tabular,
-        style,
-      ]}
+      style={needsManualCap ? scaleTextStyle(textStyle, maxScale) : textStyle}
       {...props}
     />
   );
