@@ -1,5 +1,6 @@
 // The browser preview. Query parameters choose its sample data and the state of each stand-in.
 import type { KeyValueStorage, Services } from '@/lib/services/types';
+import { parseSingletonRecord } from '@/lib/storage/records';
 
 import { createFakeLiveActivityService } from '../fakeLiveActivity';
 import { createFakePurchaseService, FAKE_PURCHASE_MODES } from '../fakePurchase';
@@ -31,6 +32,12 @@ function selectStorage(
   return { ...storage, ...STORAGE_FAULTS[query.get('storage') ?? ''] };
 }
 
+/** The fake store forgets a purchase on reload, which the app would take for a refund. */
+function hasStoredUnlock(): boolean {
+  const record = parseSingletonRecord('purchase', localStorage.getItem('purchase') ?? '');
+  return record?.data?.entitlementActive ?? false;
+}
+
 /** Prepares the page, and returns `services` with the browser's stand-ins. */
 export function startBrowserPreview(services: Services): Services {
   const query = new URLSearchParams(window.location.search);
@@ -53,7 +60,7 @@ export function startBrowserPreview(services: Services): Services {
     },
     purchase: createFakePurchaseService({
       mode: FAKE_PURCHASE_MODES.find((mode) => mode === purchase) ?? 'normal',
-      isOwned: purchase === 'owned',
+      isOwned: purchase === 'owned' || (!query.has('scenario') && hasStoredUnlock()),
     }),
     liveActivity: createFakeLiveActivityService({
       isDenied: query.get('liveActivity') === 'denied',
