@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +10,7 @@ import { clearEntry, findHandError, saveEntry } from '@/lib/rules/entries';
 import { createEmptyDraft, getHandInput } from '@/lib/rules/handDraft';
 import { getOpenHole } from '@/lib/rules/holes';
 import { findOutcomeChange } from '@/lib/rules/outcome';
-import { getEntry, getSeat } from '@/lib/rules/seats';
+import { getEntry, getSeat, isActiveSeat } from '@/lib/rules/seats';
 import type { EntryAddress, EntryMode, Game, HandInput } from '@/lib/rules/types';
 import { useServices } from '@/lib/services/ServicesContext';
 import { useActions, useSeatLabels } from '@/lib/store/hooks';
@@ -36,7 +37,8 @@ export function HandEditor({ game, address, onSelectPlayer, onSaved }: HandEdito
   const { updateGame, updateSettings, discardHandDraft } = useActions();
   const getLabel = useSeatLabels(game);
   const draftKey = getDraftKey(game.id, address);
-  const entry = getEntry(getSeat(game, address.playerId), address.holeNumber);
+  const seat = getSeat(game, address.playerId);
+  const entry = getEntry(seat, address.holeNumber);
   const [draft, updateDraft] = useHandDraft(draftKey, entry);
   const [correction, setCorrection] = useState<PendingCorrection | null>(null);
 
@@ -76,9 +78,10 @@ export function HandEditor({ game, address, onSelectPlayer, onSaved }: HandEdito
 
   function clearHand() {
     updateDraft(({ mode }) => createEmptyDraft(mode));
-    if (entry && address.holeNumber === getOpenHole(game)) {
-      updateGame(game.id, (current) => clearEntry(current, address));
-    }
+    if (!entry || address.holeNumber !== getOpenHole(game)) return;
+    updateGame(game.id, (current) => clearEntry(current, address));
+    // A player who has left no longer has a hand on this hole.
+    if (!isActiveSeat(seat)) router.back();
   }
 
   return (

@@ -3,16 +3,16 @@ import { useState } from 'react';
 
 import { getTiePath, openNewResult } from '@/components/shell/navigation';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { canEditEntry } from '@/lib/rules/entries';
+import { getEditableSeats } from '@/lib/rules/entries';
 import { getUnscoredSeats } from '@/lib/rules/holes';
 import { isAwaitingTieResolution } from '@/lib/rules/outcome';
 import { findNextSeat, getEntry } from '@/lib/rules/seats';
 import type { Game, Seat } from '@/lib/rules/types';
 import { useAppStore } from '@/lib/store/hooks';
+import { findUnsavedCorrections } from '@/lib/store/selectors';
 
 import { DiscardCorrectionGuard } from './DiscardCorrectionGuard';
 import { HandEditor } from './HandEditor';
-import { findUnsavedCorrections } from './unsavedCorrections';
 
 interface HandScreenProps {
   game: Game;
@@ -25,9 +25,7 @@ export function HandScreen({ game, holeNumber, initialPlayerId }: HandScreenProp
   const { store } = useAppStore();
   const [selectedId, setSelectedId] = useState(initialPlayerId);
   const [gameOnOpen] = useState(game);
-  const editableSeats = game.seats.filter(({ playerId }) =>
-    canEditEntry(game, { playerId, holeNumber }),
-  );
+  const editableSeats = getEditableSeats(game, holeNumber);
   const seat = editableSeats.find(({ playerId }) => playerId === selectedId) ?? editableSeats[0];
   if (!seat) return <NotFoundScreen />;
 
@@ -57,7 +55,11 @@ export function HandScreen({ game, holeNumber, initialPlayerId }: HandScreenProp
         onSelectPlayer={setSelectedId}
         onSaved={(savedGame) => openNextHand(seat, savedGame)}
       />
-      <DiscardCorrectionGuard game={game} holeNumber={holeNumber} />
+      <DiscardCorrectionGuard
+        game={game}
+        holeNumber={holeNumber}
+        onDiscarded={() => closeScreen(game)}
+      />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { formatScore } from '@/lib/format/numbers';
-import { canEditEntry } from '@/lib/rules/entries';
+import { getEditableSeats } from '@/lib/rules/entries';
 import type { LabelLookup } from '@/lib/rules/playerLabels';
 import { getEntry } from '@/lib/rules/seats';
 import type { Game } from '@/lib/rules/types';
@@ -32,7 +32,7 @@ export const PlayerSwitcher = memo(function PlayerSwitcher({
   onSelect,
 }: PlayerSwitcherProps) {
   const { contentWidth } = useLayout();
-  const seats = game.seats.filter(({ playerId }) => canEditEntry(game, { playerId, holeNumber }));
+  const seats = getEditableSeats(game, holeNumber);
   const isStacked = contentWidth / seats.length < MIN_WIDE_CHIP_WIDTH;
   const hasNames = contentWidth / seats.length >= MIN_NAMED_CHIP_WIDTH;
 

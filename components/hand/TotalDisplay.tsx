@@ -32,13 +32,13 @@ export function TotalDisplay({ playerName, draft, error }: TotalDisplayProps) {
         style={[
           styles.value,
           { height: font.lineHeight },
-          draft.isTotalSelected && styles.selected,
+          draft.totalSelection !== null && styles.selected,
         ]}
       >
         <Text variant="display" style={font}>
           {text}
         </Text>
-        {!draft.isTotalSelected && <View style={styles.caret} />}
+        {draft.totalSelection === null && <View style={styles.caret} />}
       </View>
       <View style={styles.message}>{error && <InlineMessage text={formatHandError(error)} />}</View>
     </Panel>

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StandingsList } from '@/components/result/StandingsList';
 import { openNewResult, returnToScorecard } from '@/components/shell/navigation';
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
@@ -21,25 +23,23 @@ import {
 import { getEntry, getSeatTotal } from '@/lib/rules/seats';
 import { PLAYOFF_HOLE, type Game } from '@/lib/rules/types';
 import { useActions, useSeatLabels } from '@/lib/store/hooks';
-import { getDraftKey } from '@/lib/store/selectors';
 import { useLayout } from '@/lib/theme/useLayout';
 
 export function TieScreen({ game }: { game: Game }) {
-  const { updateGame, discardHandDraft } = useActions();
+  const { updateGame } = useActions();
   const getLabel = useSeatLabels(game);
   const { isNarrow } = useLayout();
   const tiedSeats = getContenderSeats(game);
-  const isPair = tiedSeats.length === 2;
+  const hasTwoContenders = tiedSeats.length === 2;
   const [tiedScore = 0] = tiedSeats.map(
     (seat) => getEntry(seat, PLAYOFF_HOLE)?.total ?? getSeatTotal(seat),
   );
+  // Read once, because the choice settles the tie while this screen is still visible.
+  const [wasTiedOnOpen] = useState(() => isAwaitingTieResolution(game));
+  if (!wasTiedOnOpen) return <NotFoundScreen />;
 
   function choosePlayoff() {
     updateGame(game.id, startPlayoff);
-    // The new playoff hole replaces the last one, including any draft of it.
-    for (const { playerId } of tiedSeats) {
-      discardHandDraft(getDraftKey(game.id, { playerId, holeNumber: PLAYOFF_HOLE }));
-    }
     returnToScorecard(game.id);
   }
 
@@ -73,9 +73,12 @@ export function TieScreen({ game }: { game: Game }) {
         <DiamondDivider />
         <View style={styles.players}>
           {tiedSeats.map(({ playerId }) => (
-            <View key={playerId} style={isPair ? styles.largePlayer : styles.compactPlayer}>
-              <Avatar player={getLabel(playerId)} size={isPair ? 84 : 32} />
-              <Text variant="label" isCentered={isPair} style={styles.name}>
+            <View
+              key={playerId}
+              style={hasTwoContenders ? styles.largePlayer : styles.compactPlayer}
+            >
+              <Avatar player={getLabel(playerId)} size={hasTwoContenders ? 84 : 32} />
+              <Text variant="label" isCentered={hasTwoContenders} style={styles.name}>
                 {getLabel(playerId).name}
               </Text>
             </View>

@@ -13,6 +13,7 @@ import {
   type Game,
   type HandInput,
   type HoleEntry,
+  type Seat,
 } from './types';
 
 export type HandError =
@@ -25,6 +26,10 @@ export function canEditEntry(game: Game, { playerId, holeNumber }: EntryAddress)
   const seat = findSeat(game, playerId);
   if (!seat || !isSeatOnHole(game, seat, holeNumber)) return false;
   return getEntry(seat, holeNumber) !== null || holeNumber === getOpenHole(game);
+}
+
+export function getEditableSeats(game: Game, holeNumber: number): Seat[] {
+  return game.seats.filter(({ playerId }) => canEditEntry(game, { playerId, holeNumber }));
 }
 
 export function findHandError(

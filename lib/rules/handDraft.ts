@@ -12,20 +12,20 @@ export interface HandDraft {
   readonly selectedIndex: number | null;
   readonly digits: string;
   readonly isNegative: boolean;
-  /** True while a saved total is shown unchanged: the next digit replaces it. */
-  readonly isTotalSelected: boolean;
+  /** The part of a saved total that the next digit replaces. A sign that was toggled is kept. */
+  readonly totalSelection: 'sign_and_digits' | 'digits' | null;
 }
 
 export function createEmptyDraft(mode: EntryMode): HandDraft {
   const cards = Array<null>(HAND_SIZE).fill(null);
-  return { mode, cards, selectedIndex: 0, digits: '', isNegative: false, isTotalSelected: false };
+  return { mode, cards, selectedIndex: 0, digits: '', isNegative: false, totalSelection: null };
 }
 
 export function createDraftFromEntry(entry: HoleEntry): HandDraft {
   const draft = createEmptyDraft(entry.mode);
   if (entry.mode === 'cards') return { ...draft, cards: entry.cards, selectedIndex: null };
   const digits = String(Math.abs(entry.total));
-  return { ...draft, digits, isNegative: entry.total < 0, isTotalSelected: true };
+  return { ...draft, digits, isNegative: entry.total < 0, totalSelection: 'sign_and_digits' };
 }
 
 export function selectSlot(draft: HandDraft, slotIndex: number): HandDraft {
@@ -57,8 +57,9 @@ export function deleteCard(draft: HandDraft): HandDraft {
 }
 
 export function enterDigit(draft: HandDraft, digit: number): HandDraft {
-  if (draft.isTotalSelected) {
-    return { ...draft, digits: String(digit), isNegative: false, isTotalSelected: false };
+  if (draft.totalSelection !== null) {
+    const isNegative = draft.totalSelection === 'digits' && draft.isNegative;
+    return { ...draft, digits: String(digit), isNegative, totalSelection: null };
   }
   const digits = String(Number(`${draft.digits}${digit}`));
   return digits.length > MAX_DIGIT_COUNT ? draft : { ...draft, digits };
@@ -66,11 +67,12 @@ export function enterDigit(draft: HandDraft, digit: number): HandDraft {
 
 export function deleteDigit(draft: HandDraft): HandDraft {
   if (draft.digits === '') return { ...draft, isNegative: false };
-  return { ...draft, digits: draft.digits.slice(0, -1), isTotalSelected: false };
+  return { ...draft, digits: draft.digits.slice(0, -1), totalSelection: null };
 }
 
 export function toggleSign(draft: HandDraft): HandDraft {
-  return { ...draft, isNegative: !draft.isNegative, isTotalSelected: false };
+  const totalSelection = draft.totalSelection === null ? null : 'digits';
+  return { ...draft, isNegative: !draft.isNegative, totalSelection };
 }
 
 /** The hand to validate and save, or null for a blank total, which is never saved as 0. */
@@ -81,4 +83,10 @@ export function getHandInput(draft: HandDraft): HandInput | null {
   if (draft.digits === '') return null;
   const magnitude = Number(draft.digits);
   return { mode: 'total', total: draft.isNegative && magnitude > 0 ? -magnitude : magnitude };
+}
+
+/** Whether `draft` differs from `entry`. Switching the mode without entering anything does not. */
+export function isEntryChanged(entry: HoleEntry, draft: HandDraft): boolean {
+  const savedDraft = { ...createDraftFromEntry(entry), mode: draft.mode };
+  return JSON.stringify(getHandInput(draft)) !== JSON.stringify(getHandInput(savedDraft));
 }

@@ -3,12 +3,12 @@ import type { HandDraft } from '@/lib/rules/handDraft';
 import { findPlayerById } from '@/lib/rules/players';
 import { checkpointClock } from '@/lib/rules/playTime';
 import { addPlayer } from '@/lib/rules/roster';
-import { getActiveSeats } from '@/lib/rules/seats';
+import { getActiveSeats, getEntry } from '@/lib/rules/seats';
 import type { Game, Player } from '@/lib/rules/types';
 import { getGameKey } from '@/lib/storage/records';
 
 import { removeGame, saveGame, saveRecord, saveSeatedPlayers } from './persistence';
-import { getGame, getSetupPlayers } from './selectors';
+import { findGame, getDraftKey, getGame, getSetupPlayers } from './selectors';
 import type { ActionContext } from './state';
 
 export function createGameActions(context: ActionContext) {
@@ -74,6 +74,14 @@ export function createGameActions(context: ActionContext) {
     if (discardedDraft) store.setState({ handDrafts });
   }
 
+  /** Discards the drafts of the hands on `holeNumber` that have a saved entry. */
+  function discardCorrectionDrafts(gameId: string, holeNumber: number): void {
+    const seats = findGame(store.getState(), gameId)?.seats ?? [];
+    for (const { playerId } of seats.filter((seat) => getEntry(seat, holeNumber))) {
+      discardHandDraft(getDraftKey(gameId, { playerId, holeNumber }));
+    }
+  }
+
   return {
     setSetupPlayers,
     prepareRematch,
@@ -84,5 +92,6 @@ export function createGameActions(context: ActionContext) {
     endGameEarly,
     setHandDraft,
     discardHandDraft,
+    discardCorrectionDrafts,
   };
 }

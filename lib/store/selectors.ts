@@ -1,5 +1,7 @@
+import { isEntryChanged } from '@/lib/rules/handDraft';
 import { findPlayerById, findPlayerByName, upsertPlayers } from '@/lib/rules/players';
-import type { EntryAddress, Game, Player } from '@/lib/rules/types';
+import { getEntry } from '@/lib/rules/seats';
+import type { EntryAddress, Game, Player, Seat } from '@/lib/rules/types';
 
 import type { AppState } from './state';
 
@@ -37,4 +39,13 @@ export function isUnlocked(state: AppState): boolean {
 
 export function getDraftKey(gameId: string, { holeNumber, playerId }: EntryAddress): string {
   return `${gameId}:${holeNumber}:${playerId}`;
+}
+
+/** The seats whose draft on `holeNumber` differs from their saved entry. */
+export function findUnsavedCorrections(state: AppState, game: Game, holeNumber: number): Seat[] {
+  return game.seats.filter((seat) => {
+    const entry = getEntry(seat, holeNumber);
+    const draft = state.handDrafts[getDraftKey(game.id, { playerId: seat.playerId, holeNumber })];
+    return entry && draft && isEntryChanged(entry, draft);
+  });
 }

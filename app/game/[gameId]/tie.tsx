@@ -2,7 +2,5 @@ import { TieScreen } from '@/components/tie/TieScreen';
 import { GameGate } from '@/components/shell/GameGate';
 
 export default function TieRoute() {
-  return (
-    <GameGate statuses={['tiebreak', 'finished']}>{(game) => <TieScreen game={game} />}</GameGate>
-  );
+  return <GameGate>{(game) => <TieScreen game={game} />}</GameGate>;
 }
