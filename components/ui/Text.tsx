@@ -8,6 +8,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
+import { forceLeftToRight } from '@/lib/format/textDirection';
 import type { ColorName } from '@/lib/theme/colors';
 import { useTheme } from '@/lib/theme/theme';
 import { TEXT_STYLES, type TextVariant } from '@/lib/theme/typography';
@@ -42,6 +43,7 @@ export function Text({
   allowFontScaling = true,
   maxFontSizeMultiplier,
   style,
+  children,
   ...props
 }: TextProps) {
   const { colors } = useTheme();
@@ -62,7 +64,9 @@ export function Text({
       maxFontSizeMultiplier={maxScale}
       style={needsManualCap ? scaleTextStyle(textStyle, maxScale) : textStyle}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? forceLeftToRight(children) : children}
+    </NativeText>
   );
 }
 

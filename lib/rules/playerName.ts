@@ -1,20 +1,25 @@
 export const MAX_NAME_LENGTH = 20;
 
+/** The zero-width space, and direction controls, which would reorder the text around a name. */
+const LAYOUT_CONTROL_PATTERN = /[\u200B\p{Bidi_Control}]/gu;
+/** Includes the joiners, which stay in a name because emoji and some scripts need them. */
+const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
+
 export type NameError = 'name_empty' | 'name_too_long' | 'name_duplicate';
 
 export function normalizeName(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return text.replace(LAYOUT_CONTROL_PATTERN, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
-/** Equal for names that differ only in case, spacing or Unicode composition. */
+/** Equal for names that differ only in case, spacing, invisible characters or composition. */
 export function getNameKey(name: string): string {
   // Upper-casing first folds letters such as ß and ς, which lower-casing alone keeps distinct.
-  return normalizeName(name).toUpperCase().toLowerCase();
+  return normalizeName(name.replace(INVISIBLE_PATTERN, '')).toUpperCase().toLowerCase();
 }
 
 export function findNameError(text: string, takenNames: readonly string[]): NameError | null {
   const codePointCount = Array.from(normalizeName(text)).length;
-  if (codePointCount === 0) return 'name_empty';
+  if (getNameKey(text) === '') return 'name_empty';
   if (codePointCount > MAX_NAME_LENGTH) return 'name_too_long';
   return takenNames.map(getNameKey).includes(getNameKey(text)) ? 'name_duplicate' : null;
 }

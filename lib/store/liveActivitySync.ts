@@ -1,6 +1,7 @@
-// Keeps the Lock Screen in step with the game in progress, from one store subscription.
+// Synchronizes the live activity with the game in progress, from one store subscription.
 import { formatLead, formatProgress } from '@/lib/format/gameText';
 import { formatHoleLabel } from '@/lib/format/numbers';
+import { forceLeftToRight } from '@/lib/format/textDirection';
 import { getDealerId } from '@/lib/rules/dealer';
 import { getCurrentHole, getOpenHole } from '@/lib/rules/holes';
 import { createSeatLabelLookup } from '@/lib/rules/playerLabels';
@@ -22,7 +23,7 @@ function createContent(game: Game, players: readonly Player[], now: number): Liv
   const dealerText =
     openHole === null ? '' : ` · ${getLabel(getDealerId(game, openHole)).name} deals`;
   return {
-    title: formatLead(getLead(game), getLabel),
+    title: forceLeftToRight(formatLead(getLead(game), getLabel)),
     subtitle: formatProgress(game) + dealerText,
     holeLabel: formatHoleLabel(getCurrentHole(game)),
     clockStartedAt: now - getElapsedSeconds(game, now) * 1000,
