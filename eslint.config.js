@@ -70,5 +70,11 @@ module.exports = defineConfig([
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },
+  {
+    // These are not type-checked, so the linter reports undefined names.
+    files: ['{tests,e2e,benchmarks,scripts}/**/*.{ts,tsx}'],
+    languageOptions: { globals: globals.node },
+    rules: { 'no-undef': 'error' },
+  },
   prettierConfig,
 ]);

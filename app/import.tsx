@@ -3,11 +3,12 @@ import { useEffect, useState } from 'react';
 
 import { ImportHeader } from '@/components/import/ImportHeader';
 import { ImportPreview } from '@/components/import/ImportPreview';
-import { PasteLinkButton, UNREADABLE_LINK_MESSAGE } from '@/components/import/PasteLinkButton';
+import { PasteLinkButton } from '@/components/import/PasteLinkButton';
 import { HistoryGate } from '@/components/shell/HistoryGate';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { LoadingView, StatusIcon, StatusView } from '@/components/ui/StatusView';
+import { UNREADABLE_LINK_MESSAGE } from '@/lib/format/errorText';
 import type { Game } from '@/lib/rules/types';
 import { useServices } from '@/lib/services/ServicesContext';
 import { decodeLinkFragment } from '@/lib/share/link';

@@ -4,13 +4,20 @@ import { Row, type RowProps } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { formatOutcome } from '@/lib/format/gameText';
 import { formatScore } from '@/lib/format/numbers';
-import { getSeatTotal } from '@/lib/rules/seats';
+import { getSeatTotal, hasPlayedHole } from '@/lib/rules/seats';
 import type { Game } from '@/lib/rules/types';
 import { useSeatLabels } from '@/lib/store/hooks';
 
 interface GameRowProps extends Omit<RowProps, 'title'> {
   game: Game;
   dateText: string;
+}
+
+/** Up to three names, or two names and a count: "Tobias, Wes +3". */
+function abbreviateNames(names: readonly string[]): string {
+  return names.length > 3
+    ? `${names.slice(0, 2).join(', ')} +${names.length - 2}`
+    : names.join(', ');
 }
 
 /** An ended game: its outcome, date, players and winning total. */
@@ -20,7 +27,7 @@ export function GameRow({ game, dateText, ...rowProps }: GameRowProps) {
   const [winnerSeat] = winnerSeats;
   const soleWinnerSeat = winnerSeats.length === 1 ? winnerSeat : undefined;
   const otherNames = game.seats
-    .filter((seat) => seat !== soleWinnerSeat)
+    .filter((seat) => seat !== soleWinnerSeat && hasPlayedHole(seat))
     .map((seat) => getLabel(seat.playerId).name);
 
   return (
@@ -41,7 +48,7 @@ export function GameRow({ game, dateText, ...rowProps }: GameRowProps) {
         variant="caption"
         color="textMuted"
         numberOfLines={2}
-      >{`${dateText} · ${otherNames.join(', ')}`}</Text>
+      >{`${dateText} · ${abbreviateNames(otherNames)}`}</Text>
     </Row>
   );
 }

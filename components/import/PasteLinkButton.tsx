@@ -6,10 +6,9 @@ import { BottomSheet, useCloseSheet } from '@/components/ui/BottomSheet';
 import { Button, type ButtonVariant } from '@/components/ui/Button';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { TextField } from '@/components/ui/TextField';
+import { UNREADABLE_LINK_MESSAGE } from '@/lib/format/errorText';
 import { useServices } from '@/lib/services/ServicesContext';
 import { findLinkFragment } from '@/lib/share/linkText';
-
-export const UNREADABLE_LINK_MESSAGE = "This link can't be read";
 
 function LinkFieldPage() {
   const closeSheet = useCloseSheet();

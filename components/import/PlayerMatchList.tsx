@@ -66,7 +66,7 @@ export function PlayerMatchList({ players, matches, onChange, formatValue }: Pla
   const localPlayers = useAppState((state) => state.players);
   const getLocalLabel = usePlayerLabels();
   const [selectedPlayer, setSelectedPlayer] = useState<PlayerLabel | null>(null);
-  const canRematch = localPlayers.length > 0;
+  const canChangeMatch = localPlayers.length > 0;
 
   function findMatch({ id }: PlayerLabel): PlayerLabel | null {
     const localId = matches.get(id);
@@ -90,17 +90,17 @@ export function PlayerMatchList({ players, matches, onChange, formatValue }: Pla
         {createLabels(players).map((player) => (
           <Row
             key={player.id}
-            hasChevron={canRematch}
+            hasChevron={canChangeMatch}
             leading={<Avatar player={findMatch(player) ?? player} />}
             title={player.name}
             subtitle={describeMatch(player)}
             subtitleColor={matches.has(player.id) ? 'textMuted' : 'accentText'}
             trailing={formatValue && <Text variant="number">{formatValue(player.id)}</Text>}
-            onPress={canRematch ? () => setSelectedPlayer(player) : undefined}
+            onPress={canChangeMatch ? () => setSelectedPlayer(player) : undefined}
           />
         ))}
       </RowGroup>
-      {canRematch && <Footnote>Know someone by another name? Tap to match them.</Footnote>}
+      {canChangeMatch && <Footnote>Know someone by another name? Tap to match them.</Footnote>}
       {selectedPlayer && (
         <BottomSheet onDismiss={() => setSelectedPlayer(null)}>
           <MatchPage player={selectedPlayer} matches={matches} onChange={onChange} />

@@ -11,7 +11,7 @@ import { RadioRow } from '@/components/ui/Row';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { ROSTER_ERROR_MESSAGES } from '@/lib/format/errorText';
 import { getCurrentHole } from '@/lib/rules/holes';
-import { findUndoRemovalError } from '@/lib/rules/roster';
+import { findJoinError, findUndoRemovalError } from '@/lib/rules/roster';
 import { findNextSeat, findSeat, getActiveSeats } from '@/lib/rules/seats';
 import type { Game, Player } from '@/lib/rules/types';
 import { useActions, useRegularPlayers } from '@/lib/store/hooks';
@@ -23,13 +23,12 @@ function describeJoining(game: Game): string {
   return `They play from hole ${currentHole}.${currentHole > 1 ? ' Missed holes count 0.' : ''}`;
 }
 
-function findRejoinRefusal(game: Game, player: Player): string | null {
+function findJoinRefusal(game: Game, player: Player): string | null {
   const seat = findSeat(game, player.id);
-  if (!seat) return null;
-  const error = findUndoRemovalError(game, seat);
-  return error
-    ? ROSTER_ERROR_MESSAGES[error]
-    : `Choose "Undo removing ${player.name}" in the game menu`;
+  if (seat && !findUndoRemovalError(game, seat))
+    return `Choose "Undo removing ${player.name}" in the game menu`;
+  const error = findJoinError(game, player.id);
+  return error && ROSTER_ERROR_MESSAGES[error];
 }
 
 function PlayerStep({
@@ -40,7 +39,7 @@ function PlayerStep({
   const unseatedPlayers = useRegularPlayers().filter((player) => !findSeat(game, player.id));
   const { fieldProps, submitPlayer } = usePlayerEntry({
     takenNames: getActiveSeats(game).map((seat) => getLabel(seat.playerId).name),
-    findRefusal: (player) => findRejoinRefusal(game, player),
+    findRefusal: (player) => findJoinRefusal(game, player),
     onAccept: onChoose,
   });
   return (

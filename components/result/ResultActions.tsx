@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { getTiePath, openScorecard } from '@/components/shell/navigation';
+import { getTiePath, openScorecard, openShare } from '@/components/shell/navigation';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { hasEnoughPlayers } from '@/lib/rules/holes';
 import { isAwaitingTieResolution } from '@/lib/rules/outcome';
@@ -35,11 +35,7 @@ export function ResultActions({ game }: { game: Game }) {
         />
       )}
       {isFinished && (
-        <Button
-          label="Share"
-          icon="share-outline"
-          onPress={() => router.push(`/game/${game.id}/share`)}
-        />
+        <Button label="Share" icon="share-outline" onPress={() => openShare(game.id)} />
       )}
     </ButtonRow>
   );

@@ -5,7 +5,7 @@ import { DiamondDivider, Footnote } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { LabelLookup } from '@/lib/rules/playerLabels';
 import type { Game } from '@/lib/rules/types';
-import { useServices } from '@/lib/services/ServicesContext';
+import { useCurrentTime } from '@/lib/store/hooks';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { GoldFrame } from './GoldFrame';
@@ -20,7 +20,7 @@ interface WinnerCardProps {
 }
 
 export function WinnerCard({ game, getLabel, isAnimated = false }: WinnerCardProps) {
-  const { clock } = useServices();
+  const now = useCurrentTime();
   const { isShort } = useLayout();
   const { overline, headline, subtitle, figures } = describeResult(game, getLabel);
   return (
@@ -45,7 +45,7 @@ export function WinnerCard({ game, getLabel, isAnimated = false }: WinnerCardPro
       <View style={styles.details}>
         <DiamondDivider />
         {figures.length > 0 && <FigureRow figures={figures} />}
-        <Footnote>{formatGameDetails(game, clock.getTime())}</Footnote>
+        <Footnote>{formatGameDetails(game, now)}</Footnote>
       </View>
     </GoldFrame>
   );

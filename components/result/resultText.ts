@@ -8,7 +8,7 @@ import { findBestHand } from '@/lib/rules/highlights';
 import { hasPlayoffHole } from '@/lib/rules/holes';
 import { getContenderSeats } from '@/lib/rules/outcome';
 import type { LabelLookup } from '@/lib/rules/playerLabels';
-import { getEntry, getPlayerIds, getSeat, getSeatTotal } from '@/lib/rules/seats';
+import { getEntry, getPlayerIds, getSeat, getSeatTotal, hasPlayedHole } from '@/lib/rules/seats';
 import { countHolesWon, getLead } from '@/lib/rules/standings';
 import { PLAYOFF_HOLE, type Game, type Seat } from '@/lib/rules/types';
 
@@ -44,11 +44,12 @@ function describeSoleWin(game: Game, seat: Seat, getLabel: LabelLookup): ResultT
 
 function describeSharedWin(game: Game, getLabel: LabelLookup): ResultText {
   const lead = getLead(game);
+  const hasPlayedPlayoff = hasPlayoffHole(game) || game.playoffHoleCount > 1;
   const names = game.winnerIds.map((winnerId) => getLabel(winnerId).name);
   return {
     overline: 'Shared win',
     headline: names.join(names.length === 2 ? ' &\n' : '\n'),
-    subtitle: hasPlayoffHole(game) ? 'Still tied after the playoff' : 'Tied after nine holes',
+    subtitle: hasPlayedPlayoff ? 'Still tied after the playoff' : 'Tied after nine holes',
     figures: createFigures({
       Total: lead?.total,
       [`Ahead of ${formatRank(game.winnerIds.length + 1)}`]:
@@ -101,5 +102,5 @@ export function describeLateWinners(game: Game, getLabel: LabelLookup): string[]
 /** "Sat, Jan 9 · 4 players · 52 min". */
 export function formatGameDetails(game: Game, now: number): string {
   const date = formatDate(getGameTimestamp(game), now);
-  return `${date} · ${game.seats.length} players · ${formatPlayTime(game.elapsedSeconds)}`;
+  return `${date} · ${formatCount(game.seats.filter(hasPlayedHole).length, 'player')} · ${formatPlayTime(game.elapsedSeconds)}`;
 }

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { formatLead, formatNames, formatOutcome } from '@/lib/format/gameText';
 import { formatCount } from '@/lib/format/numbers';
 import { getDealerId, getFirstPlayerId } from '@/lib/rules/dealer';
-import { countCompletedHoles, getOpenHole } from '@/lib/rules/holes';
+import { countCompletedHoles, getOpenHole, isGameRunning } from '@/lib/rules/holes';
 import type { LabelLookup } from '@/lib/rules/playerLabels';
 import type { Lead } from '@/lib/rules/standings';
 import { HOLE_COUNT, type Game } from '@/lib/rules/types';
@@ -25,7 +25,7 @@ interface LeaderBannerProps {
 }
 
 function describeBanner({ game, lead, getLabel }: LeaderBannerProps) {
-  if (game.status === 'finished' || game.status === 'abandoned') {
+  if (!isGameRunning(game)) {
     return { title: formatOutcome(game, getLabel), subtitle: 'Tap a score to correct it' };
   }
   const title = formatLead(lead, getLabel);

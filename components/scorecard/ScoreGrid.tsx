@@ -24,7 +24,7 @@ interface ScoreGridProps {
   /** The seats of `game` in the order of the rows. */
   seats: readonly Seat[];
   highlightedIds: readonly string[];
-  /** The hole whose empty cells invite an entry. */
+  /** The hole whose empty cells accept an entry. */
   openHole: number | null;
   getLabel: LabelLookup;
   onPressCell?: (address: EntryAddress) => void;

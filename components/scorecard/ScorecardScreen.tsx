@@ -7,7 +7,7 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { formatProgress } from '@/lib/format/gameText';
-import { getOpenHole } from '@/lib/rules/holes';
+import { getOpenHole, isGameRunning } from '@/lib/rules/holes';
 import { getLead } from '@/lib/rules/standings';
 import type { EntryAddress, Game } from '@/lib/rules/types';
 import { useSeatLabels } from '@/lib/store/hooks';
@@ -26,14 +26,13 @@ export function ScorecardScreen({ game }: { game: Game }) {
   );
   const lead = game.status === 'abandoned' ? null : getLead(game);
   const openHole = getOpenHole(game);
-  const hasEnded = game.status === 'finished' || game.status === 'abandoned';
   const hasMenu = game.status === 'in_progress' || openHole !== null;
 
   return (
     <Screen
       header={
         <Header
-          title={hasEnded ? 'Edit scores' : formatProgress(game)}
+          title={isGameRunning(game) ? formatProgress(game) : 'Edit scores'}
           trailing={
             hasMenu && (
               <IconButton

@@ -9,6 +9,7 @@ import { Confirmation, SheetContent } from '@/components/ui/SheetContent';
 import { TextField } from '@/components/ui/TextField';
 import { formatNameError } from '@/lib/format/errorText';
 import { findNameError } from '@/lib/rules/playerName';
+import { getOtherNames } from '@/lib/rules/players';
 import type { Player } from '@/lib/rules/types';
 import { useActions, useAppState } from '@/lib/store/hooks';
 
@@ -24,8 +25,7 @@ function RenamePage({ player }: { player: Player }) {
   const { renamePlayer } = useActions();
   const [name, setName] = useState(player.name);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const otherNames = players.filter(({ id }) => id !== player.id).map((other) => other.name);
-  const error = findNameError(name, otherNames);
+  const error = findNameError(name, getOtherNames(players, player.id));
 
   function saveName() {
     setHasSubmitted(true);

@@ -9,8 +9,10 @@ import { isUnlocked } from '@/lib/store/selectors';
 export function RestorePurchaseRow() {
   const hasUnlock = useAppState(isUnlocked);
   const request = useAppState((state) => state.purchaseRequest);
+  const outcome = useAppState((state) => state.purchaseOutcome);
   const { restorePurchase } = useActions();
   const [hasRequested, setHasRequested] = useState(false);
+  const hasStatus = hasRequested && (request ?? outcome) !== null;
 
   function requestRestore() {
     setHasRequested(true);
@@ -22,11 +24,11 @@ export function RestorePurchaseRow() {
       hasChevron
       leading={<Icon name="ribbon-outline" />}
       title="Restore purchase"
-      subtitle={hasUnlock && !hasRequested ? 'Stats are unlocked' : null}
+      subtitle={hasUnlock && !hasStatus ? 'Stats are unlocked' : null}
       disabled={request === 'restore' || request === 'purchase'}
       onPress={requestRestore}
     >
-      {hasRequested && <PurchaseStatus />}
+      {hasStatus && <PurchaseStatus />}
     </Row>
   );
 }

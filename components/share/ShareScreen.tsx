@@ -15,7 +15,7 @@ import { formatGroupInitials, formatOutcome } from '@/lib/format/gameText';
 import type { Game } from '@/lib/rules/types';
 import { useServices } from '@/lib/services/ServicesContext';
 import { encodeShareLink } from '@/lib/share/link';
-import { useSeatLabels } from '@/lib/store/hooks';
+import { useCurrentTime, useSeatLabels } from '@/lib/store/hooks';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { QrCode } from './QrCode';
@@ -24,7 +24,8 @@ import { ResultPicture } from './ResultPicture';
 const MAX_QR_SIZE = 400;
 
 export function ShareScreen({ game }: { game: Game }) {
-  const { shareSheet, clipboard, clock } = useServices();
+  const { shareSheet, clipboard } = useServices();
+  const now = useCurrentTime();
   const { contentWidth, isShort } = useLayout();
   const getLabel = useSeatLabels(game);
   const [link, setLink] = useState<string | null>(null);
@@ -35,7 +36,11 @@ export function ShareScreen({ game }: { game: Game }) {
     void encodeShareLink(game, getLabel).then(setLink);
   }, [game, getLabel]);
 
-  async function reportOutcome(action: Promise<void>, failureText: string, successText?: string) {
+  async function showActionStatus(
+    action: Promise<void>,
+    failureText: string,
+    successText?: string,
+  ) {
     try {
       await action;
       setMessage(successText === undefined ? null : { tone: 'success', text: successText });
@@ -45,16 +50,17 @@ export function ShareScreen({ game }: { game: Game }) {
   }
 
   function sendLink() {
-    if (link !== null) void reportOutcome(shareSheet.shareText(link), "The link couldn't be sent");
+    if (link !== null)
+      void showActionStatus(shareSheet.shareText(link), "The link couldn't be sent");
   }
 
   function copyLink() {
     if (link !== null)
-      void reportOutcome(clipboard.setText(link), "The link couldn't be copied", 'Link copied');
+      void showActionStatus(clipboard.setText(link), "The link couldn't be copied", 'Link copied');
   }
 
   async function sendPicture(view: View) {
-    await reportOutcome(shareSheet.shareViewImage(view), "The picture couldn't be sent");
+    await showActionStatus(shareSheet.shareViewImage(view), "The picture couldn't be sent");
     setIsCapturing(false);
   }
 
@@ -105,7 +111,7 @@ export function ShareScreen({ game }: { game: Game }) {
                 <Medallion initials={formatGroupInitials(game.winnerIds, getLabel)} width={56} />
               }
               title={formatOutcome(game, getLabel)}
-              subtitle={formatGameDetails(game, clock.getTime())}
+              subtitle={formatGameDetails(game, now)}
             />
           </RowGroup>
         )}

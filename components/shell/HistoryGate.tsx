@@ -22,7 +22,7 @@ export function HistoryStatusView() {
   );
 }
 
-/** Holds back a screen that needs the whole history, and shows `header` until it has loaded. */
+/** Renders `children` once the whole history has loaded, and until then its status under `header`. */
 export function HistoryGate({ header, children }: { header: ReactNode; children: ReactNode }) {
   const isReady = useAppState((state) => state.historyStatus === 'ready');
   if (isReady) return children;

@@ -39,6 +39,10 @@ export function openResult(gameId: string): void {
   router.push(getResultPath(gameId));
 }
 
+export function openShare(gameId: string): void {
+  router.push(`/game/${gameId}/share`);
+}
+
 /** Replaces the screens of a game that has just ended with its animated result. */
 export function openNewResult(gameId: string): void {
   returnToPlay();

@@ -18,13 +18,22 @@ import { useTheme } from '@/lib/theme/theme';
 import { formatMetric, METRIC_EXPLANATIONS, METRIC_LABELS } from './metricText';
 
 const VALUE_CHARACTER_WIDTH = 14;
+const MIN_BAR_FRACTION = 0.3;
+
+/** The best of `values` has the longest bar, whichever direction is better. */
+function getBarFraction(metric: Metric, value: number, values: readonly number[]): number {
+  if (!isLowerBetter(metric)) return value / Math.max(1, ...values);
+  const bestValue = Math.min(...values);
+  const range = Math.max(...values) - bestValue;
+  return range === 0 ? 1 : 1 - ((1 - MIN_BAR_FRACTION) * (value - bestValue)) / range;
+}
 
 export function Leaderboard({ statistics }: { statistics: Statistics }) {
   const { getPlayerColor } = useTheme();
   const getLabel = usePlayerLabels();
   const [metric, setMetric] = useState<Metric>('wins');
   const rows = computeLeaderboard(statistics, metric, useCurrentTime());
-  const maxValue = Math.max(1, ...rows.map((row) => row.value ?? 0));
+  const values = rows.map((row) => row.value).filter((value) => value !== null);
   // One width for every value keeps the bars on one scale.
   const valueWidth =
     VALUE_CHARACTER_WIDTH * Math.max(...rows.map((row) => formatMetric(metric, row.value).length)) +
@@ -66,7 +75,7 @@ export function Leaderboard({ statistics }: { statistics: Statistics }) {
               onPress={() => router.push(`/player/${playerId}`)}
             >
               <Meter
-                fraction={Math.max(0, value ?? 0) / maxValue}
+                fraction={value === null ? 0 : getBarFraction(metric, value, values)}
                 color={getPlayerColor(player.colorIndex)}
               />
             </Row>

@@ -10,8 +10,8 @@ import { Touchable } from './Touchable';
 
 const MAX_FULL_SIZE_TITLE_LENGTH = 22;
 
-export function BackButton({ onPress = router.back }: { onPress?: () => void }) {
-  return <IconButton icon="chevron-back" label="Back" onPress={onPress} />;
+function BackButton() {
+  return <IconButton icon="chevron-back" label="Back" onPress={router.back} />;
 }
 
 export function CloseButton() {

@@ -2,6 +2,8 @@ import { MAX_NAME_LENGTH, normalizeName, type NameError } from '@/lib/rules/play
 import type { RosterError } from '@/lib/rules/roster';
 import { MAX_PLAYER_COUNT, MAX_SEAT_COUNT } from '@/lib/rules/types';
 
+export const UNREADABLE_LINK_MESSAGE = "This link can't be read";
+
 export const ROSTER_ERROR_MESSAGES: Readonly<Record<RosterError, string>> = {
   roster_locked: "The players can't change now",
   player_limit: `Maximum ${MAX_PLAYER_COUNT} players`,

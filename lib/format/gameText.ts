@@ -2,6 +2,7 @@
 import { countCompletedHoles, getCurrentHole } from '@/lib/rules/holes';
 import { isAwaitingTieResolution } from '@/lib/rules/outcome';
 import type { LabelLookup } from '@/lib/rules/playerLabels';
+import { hasPlayedHole } from '@/lib/rules/seats';
 import type { Lead } from '@/lib/rules/standings';
 import { HOLE_COUNT, PLAYOFF_HOLE, type Game, type Seat } from '@/lib/rules/types';
 
@@ -47,8 +48,9 @@ export function formatOutcome(game: Game, getLabel: LabelLookup): string {
 }
 
 /** "Joined at hole 4", "Left after hole 6", both, or null for a full round. */
-export function formatSeatNote({ joinedAtHole, leftAtHole }: Seat): string | null {
-  if (leftAtHole === joinedAtHole) return 'Left before playing';
+export function formatSeatNote(seat: Seat): string | null {
+  if (!hasPlayedHole(seat)) return 'Left before playing';
+  const { joinedAtHole, leftAtHole } = seat;
   const notes = [
     joinedAtHole > 1 && `Joined at hole ${joinedAtHole}`,
     leftAtHole !== null && `Left after hole ${leftAtHole - 1}`,

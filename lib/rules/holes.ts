@@ -52,10 +52,13 @@ export function hasEnoughPlayers(game: Game): boolean {
   return getActiveSeats(game).length >= MIN_PLAYER_COUNT;
 }
 
+export function isGameRunning(game: Game): boolean {
+  return game.status === 'in_progress' || game.status === 'tiebreak';
+}
+
 /** The hole that accepts new entries, or null when only corrections are possible. */
 export function getOpenHole(game: Game): number | null {
-  const isRunning = game.status === 'in_progress' || game.status === 'tiebreak';
-  if (!isRunning || !hasEnoughPlayers(game)) return null;
+  if (!isGameRunning(game) || !hasEnoughPlayers(game)) return null;
   const currentHole = getCurrentHole(game);
   return isHoleComplete(game, currentHole) ? null : currentHole;
 }

@@ -27,6 +27,11 @@ export function findPlayerByName(players: readonly Player[], name: string): Play
   return players.find((player) => getNameKey(player.name) === nameKey);
 }
 
+/** The names that `playerId` cannot take. */
+export function getOtherNames(players: readonly Player[], playerId: string): string[] {
+  return players.filter(({ id }) => id !== playerId).map(({ name }) => name);
+}
+
 /** Replaces the players that have the id of one of `changedPlayers`, and appends the others. */
 export function upsertPlayers(
   players: readonly Player[],

@@ -25,9 +25,9 @@ const MAX_TIMESTAMP = Date.UTC(9999, 0, 1);
 /** Ids appear in storage keys and routes, so they are limited to URL-safe characters. */
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 export const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
-export const holeTotalSchema = z.int().min(MIN_HOLE_TOTAL).max(MAX_HOLE_TOTAL);
-export const holeNumberSchema = z.int().min(1).max(HOLE_COUNT);
-export const nameSchema = z
+const holeTotalSchema = z.int().min(MIN_HOLE_TOTAL).max(MAX_HOLE_TOTAL);
+const holeNumberSchema = z.int().min(1).max(HOLE_COUNT);
+const nameSchema = z
   .string()
   .overwrite(normalizeName)
   .refine((name) => findNameError(name, []) === null);

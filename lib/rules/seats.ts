@@ -40,6 +40,11 @@ export function getActiveSeats(game: Game): Seat[] {
   return game.seats.filter(isActiveSeat);
 }
 
+/** False for a player who was removed before their first score. */
+export function hasPlayedHole(seat: Seat): boolean {
+  return seat.leftAtHole !== seat.joinedAtHole;
+}
+
 /** Whether the seat has been in the game since hole 1 and has not left. */
 export function isFullRound(seat: Seat): boolean {
   return seat.joinedAtHole === 1 && isActiveSeat(seat);

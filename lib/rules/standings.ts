@@ -1,7 +1,8 @@
 // Ranks and margins. They cover completed holes only, so the order of entry never decides a lead.
 import { countOccurrences, rankItems } from './collections';
 import { countCompletedHoles, getHoleWinnerId } from './holes';
-import { getSeatTotal, isActiveSeat } from './seats';
+import { getContenderSeats } from './outcome';
+import { getPlayerIds, getSeatTotal, isActiveSeat } from './seats';
 import { HOLE_NUMBERS, type Game, type Seat } from './types';
 
 export interface Standing {
@@ -19,10 +20,13 @@ export interface Lead {
   readonly margin: number | null;
 }
 
-/** Ranked players first. Among equal totals, the winners of a tiebreak rank ahead. */
+/** Ranked players first. Among equal totals, those who won or are still in a tiebreak rank ahead. */
 export function computeStandings(game: Game): Standing[] {
   const completedHoleCount = countCompletedHoles(game);
   const isRanked = (seat: Seat) => isActiveSeat(seat) && seat.joinedAtHole <= completedHoleCount;
+  const aheadIds =
+    game.status === 'tiebreak' ? getPlayerIds(getContenderSeats(game)) : game.winnerIds;
+  const getTieOrder = (seat: Seat) => (aheadIds.includes(seat.playerId) ? 0 : 1);
   const rows = game.seats.map((seat) => ({
     seat,
     total: getSeatTotal(seat, completedHoleCount),
@@ -32,7 +36,7 @@ export function computeStandings(game: Game): Standing[] {
   const rankedRows = rankItems(
     rows.filter((row) => isRanked(row.seat)),
     (first, second) =>
-      first.total - second.total || Number(second.isWinner) - Number(first.isWinner),
+      first.total - second.total || getTieOrder(first.seat) - getTieOrder(second.seat),
   );
   const unrankedRows = rows
     .filter((row) => !isRanked(row.seat))

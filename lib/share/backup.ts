@@ -57,7 +57,7 @@ export function parseBackupGames(gameRecords: readonly unknown[]): Game[] {
  * What `backup` adds to a phone that has `localGames`. It omits a player whose games are all
  * duplicates, since that player was matched when those games were added.
  */
-export function selectBackupAdditions(
+export function selectImportAdditions(
   backup: GameCollection,
   localGames: readonly Game[],
 ): GameCollection {

@@ -1,7 +1,7 @@
 // What one finished game contributes to the statistics of each of its players.
 import { getGameTimestamp } from '@/lib/rules/game';
 import { findBestHand } from '@/lib/rules/highlights';
-import { isFullRound } from '@/lib/rules/seats';
+import { hasPlayedHole, isFullRound } from '@/lib/rules/seats';
 import { computeStandings, countHolesWon, type Standing } from '@/lib/rules/standings';
 import type { Game } from '@/lib/rules/types';
 
@@ -19,7 +19,7 @@ export interface GameResult extends Standing {
 }
 
 export function computeGameResults(game: Game): GameResult[] {
-  const standings = computeStandings(game);
+  const standings = computeStandings(game).filter(({ seat }) => hasPlayedHole(seat));
   const fullRounds = standings.filter(({ seat }) => isFullRound(seat));
   const holesWonCounts = countHolesWon(game);
 

@@ -1,6 +1,6 @@
 const BATCH_SIZE = 20;
 
-/** Passes `items` to `processBatch` a few at a time, and lets touches through between batches. */
+/** Passes `items` to `processBatch` in batches, and yields to the event loop between them. */
 export async function processInBatches<Item>(
   items: readonly Item[],
   processBatch: (batch: readonly Item[], startIndex: number) => Promise<void> | void,

@@ -3,6 +3,7 @@ import {
   countGamesPlayed,
   createPlayer,
   findPlayerByName,
+  getOtherNames,
   upsertPlayers,
 } from '@/lib/rules/players';
 import type { Player } from '@/lib/rules/types';
@@ -24,9 +25,7 @@ export function createPlayerActions(context: ActionContext) {
   }
 
   function renamePlayer(player: Player, name: string): void {
-    const otherPlayers = store.getState().players.filter(({ id }) => id !== player.id);
-    const takenNames = otherPlayers.map((otherPlayer) => otherPlayer.name);
-    assertValidName(name, takenNames);
+    assertValidName(name, getOtherNames(store.getState().players, player.id));
     savePlayers(context, [{ ...player, name: normalizeName(name) }]);
   }
 

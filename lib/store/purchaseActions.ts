@@ -4,7 +4,7 @@ import { PurchaseError } from '@/lib/services/purchase';
 import { saveRecord } from './persistence';
 import type { ActionContext, PurchaseOutcome, PurchaseRequest } from './state';
 
-export const ENTITLEMENT_TIMEOUT_MS = 10_000;
+const ENTITLEMENT_TIMEOUT_MS = 10_000;
 
 function getOutcome(request: PurchaseRequest, isActive: boolean): PurchaseOutcome | null {
   if (request === 'restore') return isActive ? 'restored' : 'nothing_to_restore';

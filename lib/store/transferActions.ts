@@ -7,7 +7,7 @@ import {
   MAX_BACKUP_BYTE_COUNT,
   parseBackup,
   parseBackupGames,
-  selectBackupAdditions,
+  selectImportAdditions,
   serializeBackup,
   type BackupError,
 } from '@/lib/share/backup';
@@ -43,7 +43,7 @@ export function createTransferActions(context: ActionContext) {
   ): Promise<void> {
     const state = store.getState();
     const { players, games } = applyPlayerMatches(
-      selectBackupAdditions(incoming, getAllGames(state)),
+      selectImportAdditions(incoming, getAllGames(state)),
       matches,
       state.players,
       services.random.createId,
@@ -85,7 +85,7 @@ export function createTransferActions(context: ActionContext) {
       games.push(...parseBackupGames(batch));
       onProgress?.((startIndex + batch.length) / gameRecords.length);
     });
-    const additions = selectBackupAdditions({ players, games }, getAllGames(store.getState()));
+    const additions = selectImportAdditions({ players, games }, getAllGames(store.getState()));
     return {
       additions,
       duplicateGameCount: games.length - additions.games.length,

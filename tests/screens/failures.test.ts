@@ -131,3 +131,15 @@ test.each([
   await tapButtons('Back to Play');
   expect(getButton('Resume')).toBeOnTheScreen();
 });
+
+test('the tie screen of a game without a tie offers a way back to Play', async () => {
+  await renderApp({ games: [createTestGame(2)] }, { path: '/game/game-1/tie' });
+
+  expect(getButton('Back to Play')).toBeOnTheScreen();
+});
+
+test('a second game cannot be started while one is in progress', async () => {
+  await renderApp({ games: [createTestGame(2)] }, { path: '/dealer' });
+
+  expect(getHeading('A game is in progress')).toBeOnTheScreen();
+});

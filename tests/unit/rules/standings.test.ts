@@ -6,6 +6,8 @@ import {
   getStandingRows,
   joinGame,
   leaveGame,
+  playPlayoff,
+  playRound,
   saveHand,
 } from '@/tests/support/games';
 
@@ -78,4 +80,14 @@ test('countHolesWon counts the sole lowest scores on completed holes', () => {
     [9, 0],
   ]);
   expect(Object.fromEntries(countHolesWon(playedGame))).toEqual({ ann: 2, ben: 1 });
+});
+
+test('a player who lost a tied playoff ranks behind those who are still in it', () => {
+  const game = playPlayoff(playRound([[3, 3, 3]]), [9, 5, 5]);
+
+  expect(getStandingRows(game)).toEqual([
+    [1, 'Ben', 3],
+    [1, 'Cy', 3],
+    [3, 'Ann', 3],
+  ]);
 });

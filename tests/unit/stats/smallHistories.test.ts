@@ -1,7 +1,15 @@
 import { shareWin } from '@/lib/rules/outcome';
 import { computeLeaderboard } from '@/lib/stats/leaderboard';
 import { computeStatistics } from '@/lib/stats/statistics';
-import { createFinishedGames, LATER_TIME, playPlayoff, playRound } from '@/tests/support/games';
+import {
+  createFinishedGames,
+  createTestGame,
+  LATER_TIME,
+  leaveGame,
+  playPlayoff,
+  playRound,
+  repeatHole,
+} from '@/tests/support/games';
 
 function computeAnnStatistics(games) {
   return computeStatistics(games).players.find((player) => player.playerId === 'ann');
@@ -52,4 +60,10 @@ test('computeStatistics reads each element of the history once', () => {
   });
   computeStatistics(games);
   expect(readIndexes).toEqual([0, 1, 2]);
+});
+
+test('a player who was removed before their first score has no statistics', () => {
+  const game = repeatHole(leaveGame(createTestGame(3), 'cy'), 9, [1, 2]);
+
+  expect(computeStatistics([game]).players.map(({ playerId }) => playerId)).toEqual(['ann', 'ben']);
 });
