@@ -9,6 +9,5 @@ module.exports = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { favicon: '../assets/icon.png' },
   plugins: [['expo-router', { sitemap: false }]],
 };

@@ -8,16 +8,19 @@ import { getSeatTotal, hasPlayedHole } from '@/lib/rules/seats';
 import type { Game } from '@/lib/rules/types';
 import { useSeatLabels } from '@/lib/store/hooks';
 
+const MAX_NAMES_LENGTH = 18;
+
 interface GameRowProps extends Omit<RowProps, 'title'> {
   game: Game;
   dateText: string;
 }
 
-/** Up to three names, or two names and a count: "Tobias, Wes +3". */
-function abbreviateNames(names: readonly string[]): string {
-  return names.length > 3
-    ? `${names.slice(0, 2).join(', ')} +${names.length - 2}`
-    : names.join(', ');
+/** As many names as fit one line beside the date, and a count of the others: "Tobias, Wes +3". */
+function abbreviateNames(names: readonly string[], shownCount = names.length): string {
+  const text = names.slice(0, shownCount).join(', ');
+  if (text.length > MAX_NAMES_LENGTH && shownCount > 1)
+    return abbreviateNames(names, shownCount - 1);
+  return shownCount < names.length ? `${text} +${names.length - shownCount}` : text;
 }
 
 /** An ended game: its outcome, date, players and winning total. */

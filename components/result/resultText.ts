@@ -61,7 +61,7 @@ function describeSharedWin(game: Game, getLabel: LabelLookup): ResultText {
 function describeEarlyEnd(game: Game, getLabel: LabelLookup): ResultText {
   const leaderIds = getLead(game)?.playerIds ?? [];
   const leaderText =
-    leaderIds.length === 1 ? ` ${formatNames(leaderIds, getLabel)} was in the lead.` : '';
+    leaderIds.length === 1 ? `\n${formatNames(leaderIds, getLabel)} was in the lead.` : '';
   return {
     overline: 'Ended early',
     headline: formatOutcome(game, getLabel),

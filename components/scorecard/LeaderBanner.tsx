@@ -34,7 +34,7 @@ function describeBanner({ game, lead, getLabel }: LeaderBannerProps) {
   const isTied = lead.playerIds.length > 1;
   return {
     title,
-    subtitle: isTied ? `${progress} · ${formatNames(lead.playerIds, getLabel)}` : progress,
+    subtitle: isTied ? `${progress}\n${formatNames(lead.playerIds, getLabel)}` : progress,
   };
 }
 
@@ -88,13 +88,8 @@ const useStyles = createThemedStyles((colors) => ({
   banner: { gap: 10, paddingHorizontal: 14, paddingVertical: 12 },
   lead: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   leadText: { flex: 1 },
-  subtitleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 8,
-  },
-  subtitle: { flexShrink: 1 },
+  subtitleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  subtitle: { flex: 1 },
   roles: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -26,7 +26,7 @@ const MAX_QR_SIZE = 400;
 export function ShareScreen({ game }: { game: Game }) {
   const { shareSheet, clipboard } = useServices();
   const now = useCurrentTime();
-  const { contentWidth, isShort } = useLayout();
+  const { contentWidth, isTall } = useLayout();
   const getLabel = useSeatLabels(game);
   const [link, setLink] = useState<string | null>(null);
   const [message, setMessage] = useState<InlineMessageProps | null>(null);
@@ -104,7 +104,7 @@ export function ShareScreen({ game }: { game: Game }) {
         }
         footer={footer}
       >
-        {!isShort && (
+        {isTall && (
           <RowGroup>
             <Row
               leading={

@@ -6,7 +6,7 @@ import { returnToPlay } from './navigation';
 
 export function NotFoundScreen({
   title = 'Out of bounds',
-  message = "That link doesn't lead anywhere in Low Nine.",
+  message = "That link doesn't lead anywhere.",
 }: {
   title?: string;
   message?: string;

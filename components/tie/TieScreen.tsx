@@ -106,6 +106,13 @@ const styles = StyleSheet.create({
     marginTop: 10,
   },
   largePlayer: { width: '44%', alignItems: 'center', gap: 8 },
-  compactPlayer: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8 },
+  compactPlayer: {
+    flexGrow: 1,
+    minWidth: '44%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
   name: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -8,7 +8,7 @@ import type { RandomSource } from '@/lib/services/types';
 
 import { createSampleGame, playHole } from './gameBuilder';
 
-const PAIR_PERCENTAGE = 78;
+const PAIR_PERCENTAGE = 71;
 const GAME_INTERVAL_MS = 61 * 60 * 60 * 1000;
 
 function dealHand(deck: CardValue[], random: RandomSource): CardValue[] {

@@ -1,20 +1,13 @@
 import { expect, test } from '@playwright/test';
 
-import { addPlayers, expectText, getControl, tapButtons, tapControl } from '../support/actions';
-
-async function dragBy(page, locator, { deltaX = 0, deltaY = 0 }) {
-  await locator.hover();
-  const { x, y, width, height } = await locator.boundingBox();
-  await page.mouse.down();
-  for (let stepIndex = 1; stepIndex <= 20; stepIndex += 1) {
-    await page.waitForTimeout(30);
-    await page.mouse.move(
-      x + width / 2 + (deltaX * stepIndex) / 20,
-      y + height / 2 + (deltaY * stepIndex) / 20,
-    );
-  }
-  await page.mouse.up();
-}
+import {
+  addPlayers,
+  dragBy,
+  expectText,
+  getControl,
+  tapButtons,
+  tapControl,
+} from '../support/actions';
 
 test('dragging a seat changes the seating order', async ({ page }) => {
   await page.goto('/setup?scenario=empty');

@@ -94,3 +94,17 @@ export async function readQrCode(page) {
   const image = PNG.sync.read(await getControl(page, 'QR code for this game', 'img').screenshot());
   return jsQR(new Uint8ClampedArray(image.data), image.width, image.height).data;
 }
+
+export async function dragBy(page, locator, { deltaX = 0, deltaY = 0 }) {
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.mouse.down();
+  for (let stepIndex = 1; stepIndex <= 20; stepIndex += 1) {
+    await page.waitForTimeout(30);
+    await page.mouse.move(
+      x + width / 2 + (deltaX * stepIndex) / 20,
+      y + height / 2 + (deltaY * stepIndex) / 20,
+    );
+  }
+  await page.mouse.up();
+}

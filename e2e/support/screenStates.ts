@@ -14,6 +14,7 @@ import { encodeShareLink } from '@/lib/share/link';
 import {
   addPlayers,
   chooseBackupFile,
+  dragBy,
   enterCards,
   enterTotal,
   expectText,
@@ -122,13 +123,19 @@ export const SCREEN_STATES = {
   'tie-two-players': [`${TIE}tie`],
   'tie-long-names': [`${TIE}tie-long-names`],
   'tie-after-playoff': [`${TIE}tie-after-playoff`],
-  ...Object.fromEntries(RESULT_SCENARIOS.map((name) => [`result-${name}`, [RESULT + name]])),
+  ...Object.fromEntries(
+    RESULT_SCENARIOS.map((name) => [`result-${name}`, [RESULT + name, waitForText('Scorecard')]]),
+  ),
   'result-hand': [`${RESULT}winner`, tapAll('Marta, hole 1, 14')],
   'result-typed-hand': [`${RESULT}winner`, tapAll('Marta, hole 2, 3')],
   'result-delete': [`${RESULT}winner`, tapAll('Delete game')],
   'history-empty': ['/history?scenario=empty'],
   'history-games': ['/history?scenario=history'],
   'history-long-names': ['/history?scenario=history-long-names'],
+  'history-swiped': [
+    '/history?scenario=winner',
+    (page) => dragBy(page, getControl(page, /^Marta won/), { deltaX: -120 }),
+  ],
   'history-loading': ['/history?scenario=history&storage=history-pending'],
   'history-error': ['/history?scenario=history&storage=history-error'],
   'share-code': [`${RESULT}winner`, tapAll('Share')],
@@ -182,6 +189,7 @@ export const SCREEN_STATES = {
   'error-startup': ['/?storage=read-error'],
   'error-crash': ['/scan?camera=crash', tapAll('Scan a code')],
   'error-missing-game': [`${GAME}empty`],
+  'error-second-game': ['/dealer?scenario=first-hole'],
   'error-not-found': ['/nowhere'],
 };
 
