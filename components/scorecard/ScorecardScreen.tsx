@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 
 import { GameMenu } from '@/components/menu/GameMenu';
 import type { MenuPage } from '@/components/menu/types';
@@ -17,7 +17,7 @@ import { ScorecardActions } from './ScorecardActions';
 import { ScoreGrid } from './ScoreGrid';
 
 /** The scorecard of a running game, which is also where an ended game is corrected. */
-export function ScorecardScreen({ game }: { game: Game }) {
+export const ScorecardScreen = memo(function ScorecardScreen({ game }: { game: Game }) {
   const getLabel = useSeatLabels(game);
   const [menuPage, setMenuPage] = useState<MenuPage | null>(null);
   const openCell = useCallback(
@@ -66,4 +66,4 @@ export function ScorecardScreen({ game }: { game: Game }) {
       )}
     </Screen>
   );
-}
+});

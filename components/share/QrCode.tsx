@@ -6,7 +6,7 @@ import { RADIUS } from '@/lib/theme/metrics';
 
 /** The library's default style leaves gaps between the modules, which scanners fail to read. */
 const SOLID_RENDERER = { ...plainRenderer, options: { padding: 0 } };
-/** Four modules of the smallest code that a game produces, which is 61 modules wide. */
+/** Four modules of a code that is 61 modules wide. The code of every game is wider. */
 const QUIET_ZONE_RATIO = 4 / (61 + 2 * 4);
 
 /** Black on white in both themes. Shows a spinner while `link` is null. */

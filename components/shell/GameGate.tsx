@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { Header } from '@/components/ui/Header';
 import { GAME_STATUSES, type Game, type GameStatus } from '@/lib/rules/types';
@@ -23,7 +23,10 @@ export function GameGate({ statuses = GAME_STATUSES, children }: GameGateProps) 
   const [lastGame, setLastGame] = useState(storedGame);
   if (storedGame && storedGame !== lastGame) setLastGame(storedGame);
 
-  const game = storedGame ?? lastGame;
+  const latestGame = storedGame ?? lastGame;
+  // A covered screen catches up after the focused one has been drawn.
+  const deferredGame = useDeferredValue(latestGame);
+  const game = useIsFocused() ? latestGame : deferredGame;
   if (game?.id === gameId)
     return statuses.includes(game.status) ? children(game) : <NotFoundScreen />;
   return (
