@@ -40,7 +40,7 @@ describe('the scorecard', () => {
     await renderScorecard(playHole(createTestGame(3), [5, 7, 5]));
 
     expect(screen.getByText('Tied')).toBeOnTheScreen();
-    expect(screen.getByText('After 1 hole · Ann & Cy')).toBeOnTheScreen();
+    expect(screen.getByText('After 1 hole\nAnn & Cy')).toBeOnTheScreen();
   });
 
   test('accepts no score beyond the current hole', async () => {
