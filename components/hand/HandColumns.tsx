@@ -31,7 +31,7 @@ export function HandColumns({
   onSelectSlot,
 }: HandColumnsProps) {
   const styles = useStyles();
-  const { contentWidth } = useLayout();
+  const { contentWidth, fontScale, isNarrow } = useLayout();
   const cardWidth = Math.floor(
     Math.min(maxCardWidth, contentWidth / COLUMN_COUNT - COLUMN_EXTRA_WIDTH),
   );
@@ -48,7 +48,7 @@ export function HandColumns({
             key={columnIndex}
             style={[
               styles.column,
-              { maxWidth: Math.max(MIN_COLUMN_WIDTH, cardWidth + 12) },
+              { maxWidth: Math.max(MIN_COLUMN_WIDTH * fontScale, cardWidth + 12) },
               isPair && styles.pairColumn,
             ]}
           >
@@ -67,7 +67,7 @@ export function HandColumns({
               color={isPair ? 'success' : 'textMuted'}
               isCentered
               numberOfLines={1}
-              maxFontSizeMultiplier={DENSE_TEXT_SCALE}
+              maxFontSizeMultiplier={isNarrow ? 1 : DENSE_TEXT_SCALE}
             >
               {isEmpty ? '\u00A0' : scoreText}
             </Text>

@@ -14,7 +14,7 @@ function describeProgress(missingCount: number, columnSum: number): string {
 }
 
 export function ScoreBreakdown({ cards }: { cards: HandSlots }) {
-  const { isNarrow } = useLayout();
+  const { isNarrow, hasLargeText } = useLayout();
   const { columnSum, bonuses, total } = scoreHand(cards);
   const missingCount = cards.filter((card) => card === null).length;
   const totalLabel = missingCount > 0 ? 'So far' : 'Total';
@@ -41,7 +41,7 @@ export function ScoreBreakdown({ cards }: { cards: HandSlots }) {
         aria-label={`${totalLabel} ${formatScore(total)}`}
         style={styles.total}
       >
-        {!isNarrow && (
+        {!isNarrow && !hasLargeText && (
           <Text variant="overline" color="textMuted" allowFontScaling={false}>
             {totalLabel}
           </Text>

@@ -7,6 +7,7 @@ import { CardBack, PlayingCard } from '@/components/ui/PlayingCard';
 import { Text } from '@/components/ui/Text';
 import { formatScore } from '@/lib/format/numbers';
 import type { CardValue } from '@/lib/rules/deck';
+import { DENSE_TEXT_SCALE } from '@/lib/theme/metrics';
 import { useLayout } from '@/lib/theme/useLayout';
 
 export const TILE_GAP = 8;
@@ -56,10 +57,19 @@ export function DrawTile({ name, values, playerCount, isCandidate, isDealer }: D
             </Entrance>
           )}
         </View>
-        <Text variant={columnCount > 2 ? 'captionStrong' : 'label'} isCentered>
+        <Text
+          variant={columnCount > 2 ? 'captionStrong' : 'label'}
+          isCentered
+          maxFontSizeMultiplier={DENSE_TEXT_SCALE}
+        >
           {name}
         </Text>
-        <Text variant="caption" color="textMuted" isCentered>
+        <Text
+          variant="caption"
+          color="textMuted"
+          isCentered
+          maxFontSizeMultiplier={DENSE_TEXT_SCALE}
+        >
           {caption}
         </Text>
       </Panel>
@@ -73,7 +83,7 @@ export function DrawTile({ name, values, playerCount, isCandidate, isDealer }: D
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, paddingHorizontal: 4, paddingTop: 16, paddingBottom: 10 },
+  panel: { flexGrow: 1, paddingHorizontal: 2, paddingTop: 16, paddingBottom: 10 },
   cards: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', marginBottom: 8 },
   dimmed: { opacity: 0.6 },
   previousCard: { marginRight: -10, transform: [{ rotate: '-10deg' }] },

@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
   },
-  name: { flexShrink: 1, maxWidth: '100%' },
+  name: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
 });
