@@ -6,9 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { playTapHaptic } from '@/components/ui/haptics';
 import { Screen } from '@/components/ui/Screen';
 import { getHandsInPlay } from '@/lib/rules/cardsInPlay';
-import { clearEntry, findHandError, saveEntry } from '@/lib/rules/entries';
+import { canClearEntry, clearEntry, findHandError, saveEntry } from '@/lib/rules/entries';
 import { createEmptyDraft, getHandInput } from '@/lib/rules/handDraft';
-import { getOpenHole } from '@/lib/rules/holes';
 import { findOutcomeChange } from '@/lib/rules/outcome';
 import { getEntry, getSeat, isActiveSeat } from '@/lib/rules/seats';
 import type { EntryAddress, EntryMode, Game, HandInput } from '@/lib/rules/types';
@@ -78,7 +77,7 @@ export function HandEditor({ game, address, onSelectPlayer, onSaved }: HandEdito
 
   function clearHand() {
     updateDraft(({ mode }) => createEmptyDraft(mode));
-    if (!entry || address.holeNumber !== getOpenHole(game)) return;
+    if (!canClearEntry(game, address)) return;
     updateGame(game.id, (current) => clearEntry(current, address));
     // A player who has left no longer has a hand on this hole.
     if (!isActiveSeat(seat)) router.back();

@@ -67,10 +67,15 @@ export function saveEntry(game: Game, address: EntryAddress, hand: HandInput, no
   return updateOutcome(game, replaceSeat(dealtGame, seat), now);
 }
 
-/** Removes an entry from the open hole. On any other hole the saved score stands. */
-export function clearEntry(game: Game, { playerId, holeNumber }: EntryAddress): Game {
+/** Only an entry on the open hole can be removed. On any other hole the saved score stands. */
+export function canClearEntry(game: Game, { playerId, holeNumber }: EntryAddress): boolean {
+  return getEntry(getSeat(game, playerId), holeNumber) !== null && holeNumber === getOpenHole(game);
+}
+
+export function clearEntry(game: Game, address: EntryAddress): Game {
+  if (!canClearEntry(game, address)) return game;
+  const { playerId, holeNumber } = address;
   const seat = getSeat(game, playerId);
-  if (holeNumber !== getOpenHole(game) || !getEntry(seat, holeNumber)) return game;
   // For a player who has left, this hole becomes the first one not played.
   const leftAtHole = isActiveSeat(seat) ? null : holeNumber;
   return replaceSeat(game, { ...setEntry(seat, holeNumber, null), leftAtHole });
